@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: { '@': `${__dirname}/src` } }],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
+};
