@@ -1,0 +1,56 @@
+// Values under `pattern` are date-fns format patterns.
+export const en = {
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  am: 'AM',
+  pm: 'PM',
+  timeWithMeridiem: '{{time}} {{meridiem}}',
+  pattern: {
+    shortWeekday: 'EEE',
+    weekday: 'EEEE',
+    monthDay: 'MMM d',
+    yearMonthDay: 'MMM d, yyyy',
+    weekdayMonthDay: 'EEE, MMM d',
+    full: 'EEEE, MMMM d',
+    dayOfMonth: 'do',
+  },
+  repeat: {
+    daily: 'Every day',
+    weekdays: 'Weekdays',
+    weekly: 'Every {{weekday}}',
+    weekdaySet: '{{weekdays}}',
+    monthlyDay: 'Monthly on the {{day}}',
+    everyNDays: 'Every {{dayCount}} days',
+    everyNWeeks: 'Every {{weekCount}} weeks',
+    monthlyLastWeekday: 'Last {{weekday}} of the month',
+  },
+};
+
+export const ko: typeof en = {
+  yesterday: '어제',
+  today: '오늘',
+  tomorrow: '내일',
+  am: '오전',
+  pm: '오후',
+  timeWithMeridiem: '{{meridiem}} {{time}}',
+  pattern: {
+    shortWeekday: 'EEE',
+    weekday: 'EEEE',
+    monthDay: 'M월 d일',
+    yearMonthDay: 'yyyy년 M월 d일',
+    weekdayMonthDay: 'M월 d일 (EEE)',
+    full: 'M월 d일 EEEE',
+    dayOfMonth: 'd일',
+  },
+  repeat: {
+    daily: '매일',
+    weekdays: '평일마다',
+    weekly: '매주 {{weekday}}',
+    weekdaySet: '매주 {{weekdays}}',
+    monthlyDay: '매달 {{day}}',
+    everyNDays: '{{dayCount}}일마다',
+    everyNWeeks: '{{weekCount}}주마다',
+    monthlyLastWeekday: '매달 마지막 {{weekday}}',
+  },
+};
