@@ -1,14 +1,63 @@
+import type { Moment } from '@/domain/clock';
 import { findLiveTodo, type Records } from '@/domain/records';
-import type { Reminder } from './reminder';
+import { compareFireTimes, firesAfter, SYSTEM_REMINDER_LIMIT, type Reminder } from './reminder';
 
-export function isSameReminder(a: Reminder, b: Reminder | undefined): boolean {
-  return (
-    a.id === b?.id && a.title === b.title && a.body === b.body && a.fireDate === b.fireDate && a.fireTime === b.fireTime
-  );
+/** Apply `cancelledIds` first, so that the system's limit is never exceeded. */
+export interface ReminderUpdate {
+  cancelledIds: string[];
+  scheduled: Reminder[];
+}
+
+interface ReconcileInput {
+  records: Records;
+  now: Moment;
+  planned: readonly Reminder[];
+  pending: readonly Reminder[];
+  delivered: readonly Reminder[];
+  /** The to-dos that were added by voice and still wait in the pending queue. Their reminders stay. */
+  queuedTodoIds: ReadonlySet<string>;
+  /** Schedules a planned reminder even if an equal one is pending. */
+  replacesAll: boolean;
+}
+
+/** Returns the calls that turn the system's notifications into the planned ones. */
+export function reconcileReminders(input: ReconcileInput): ReminderUpdate {
+  const { records, now, planned, pending, delivered, queuedTodoIds, replacesAll } = input;
+  const isQueued = ({ todoId }: Reminder) => queuedTodoIds.has(todoId) && !records.todos.has(todoId);
+  const pendingById = new Map(pending.map((reminder) => [reminder.id, reminder]));
+  const isPending = (reminder: Reminder) => isSameReminder(reminder, pendingById.get(reminder.id));
+
+  // A reminder of the current minute can no longer be scheduled, but a pending one may be about to fire.
+  const schedulable = planned.filter((reminder) => firesAfter(reminder, now) || isPending(reminder));
+  const { kept, cancelledIds } = applySystemLimit(pending, [...pending.filter(isQueued), ...schedulable]);
+  const obsolete = delivered.filter((reminder) => !isQueued(reminder) && isObsolete(records, reminder));
+  return {
+    cancelledIds: [...cancelledIds, ...obsolete.map(({ id }) => id)],
+    scheduled: kept.filter((reminder) => firesAfter(reminder, now) && (replacesAll || !isPending(reminder))),
+  };
+}
+
+/** Returns the calls that add `added` to `pending`. When the system's limit is reached, the latest reminders give way. */
+export function addReminders(pending: readonly Reminder[], added: readonly Reminder[]): ReminderUpdate {
+  const { kept, cancelledIds } = applySystemLimit(pending, [...pending, ...added]);
+  return { cancelledIds, scheduled: kept.filter((reminder) => added.includes(reminder)) };
+}
+
+function applySystemLimit(
+  pending: readonly Reminder[],
+  candidates: Reminder[],
+): { kept: Reminder[]; cancelledIds: string[] } {
+  const kept = candidates.sort(compareFireTimes).slice(0, SYSTEM_REMINDER_LIMIT);
+  const keptIds = new Set(kept.map(({ id }) => id));
+  return { kept, cancelledIds: pending.map(({ id }) => id).filter((id) => !keptIds.has(id)) };
+}
+
+function isSameReminder(a: Reminder, b: Reminder | undefined): boolean {
+  return a.title === b?.title && a.body === b.body && compareFireTimes(a, b) === 0;
 }
 
 /** A delivered notification is obsolete once its to-do is completed, deleted or moved to another day. */
-export function isObsoleteNotification(records: Records, { todoId, occurrenceDate }: Reminder): boolean {
+function isObsolete(records: Records, { todoId, occurrenceDate }: Reminder): boolean {
   const todo = findLiveTodo(records, todoId);
   if (!todo || todo.completedAt !== null || todo.dueDate === null) return true;
   return todo.repeatRuleId === null ? occurrenceDate !== todo.dueDate : occurrenceDate < todo.dueDate;

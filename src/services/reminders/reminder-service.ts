@@ -1,0 +1,135 @@
+import { getMoment, type Clock, type Instant } from '@/domain/clock';
+import type { Formatter } from '@/domain/formatter';
+import { planReminders } from '@/domain/reminders/plan-reminders';
+import { reconcileReminders } from '@/domain/reminders/reconcile-reminders';
+import { hasNewReminder } from '@/domain/reminders/new-reminder';
+import type { Todo } from '@/domain/records';
+import { createObservable, type Observable } from '@/services/emitter';
+import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
+import { createSerialTask } from '@/services/serial-task';
+import type { Store } from '@/services/store/store';
+import { getRecordKey } from '@/services/store/storage-format';
+import type { NotificationPermission, Notifier } from './notifier';
+
+/** Commits within this time share one reconciliation, which also keeps it out of the frame of a tap. */
+export const RECONCILE_DELAY_MS = 250;
+
+export interface ReminderService extends BackgroundService {
+  /** `notDetermined` until the first refresh. Read again on every return to the foreground. */
+  permission: Observable<NotificationPermission>;
+  /** Shows the system prompt. The service does so itself when the user first gives a to-do a reminder. Never rejects. */
+  requestPermission(): Promise<void>;
+  openNotificationSettings(): Promise<void>;
+}
+
+interface Dependencies {
+  store: Store;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  formatter: Formatter;
+  notifier: Notifier;
+}
+
+export function createReminderService({ store, clock, lifecycle, formatter, notifier }: Dependencies): ReminderService {
+  const permission = createObservable<NotificationPermission>('notDetermined');
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastState = store.getState();
+  /** The to-dos before the commits that wait for `timer`. */
+  let checkedTodos = lastState.records.todos;
+  let foregroundSince: Instant | null = null;
+  /** The UTC offset at the last complete reconciliation. */
+  let scheduledUtcOffset: number | null = null;
+
+  const reconcile = createSerialTask(async () => {
+    permission.setValue(await notifier.getPermission());
+    const pending = await notifier.getPendingReminders();
+    const delivered = await notifier.getDeliveredReminders();
+    const { records, settings } = store.getState();
+    const now = getMoment(clock);
+    const utcOffset = clock.getUtcOffset(now.instant);
+    const { cancelledIds, scheduled } = reconcileReminders({
+      records,
+      now,
+      planned: planReminders(records, { clock, formatter, untimedReminderTime: settings.untimedReminderTime }),
+      pending,
+      delivered,
+      queuedTodoIds: new Set(pending.map(({ todoId }) => todoId).filter((id) => !records.todos.has(id))),
+      // A pending trigger may keep the instant of the zone in which it was scheduled.
+      replacesAll: utcOffset !== scheduledUtcOffset,
+    });
+
+    await Promise.all(cancelledIds.map((id) => notifier.cancelReminder(id)));
+    if (permission.getValue() !== 'granted') return;
+    await Promise.all(scheduled.map((reminder) => notifier.scheduleReminder(reminder)));
+    scheduledUtcOffset = utcOffset;
+  });
+
+  function refresh(): Promise<void> {
+    // Each run compares the plan with what the system holds, so the next run repairs a failed one.
+    return reconcile().catch(() => undefined);
+  }
+
+  async function requestPermission(): Promise<void> {
+    await notifier.requestPermission().catch(() => undefined);
+    await refresh();
+  }
+
+  /** False for a pulled record and for a merged tap. */
+  function isLocalEdit({ id }: Todo): boolean {
+    const entry = store.getSyncQueue().get(getRecordKey({ type: 'todos', id }));
+    return entry !== undefined && entry.updatedAtBeforeTap === undefined;
+  }
+
+  function handleTimeout(): void {
+    const { todos } = store.getState().records;
+    const needsPrompt =
+      permission.getValue() === 'notDetermined' &&
+      foregroundSince !== null &&
+      hasNewReminder(checkedTodos, todos, foregroundSince, isLocalEdit);
+    cancelTimer();
+    checkedTodos = todos;
+    void (needsPrompt ? requestPermission() : refresh());
+  }
+
+  function cancelTimer(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  function handleCommit(): void {
+    const state = store.getState();
+    const isRelevant =
+      state.records.todos !== lastState.records.todos ||
+      state.records.repeatRules !== lastState.records.repeatRules ||
+      state.settings.untimedReminderTime !== lastState.settings.untimedReminderTime;
+    lastState = state;
+    if (isRelevant) timer ??= setTimeout(handleTimeout, RECONCILE_DELAY_MS);
+  }
+
+  function handleLifecycle(state: 'foreground' | 'background'): void {
+    foregroundSince = state === 'foreground' ? clock.getInstant() : null;
+    // Timers stop while the app is suspended.
+    handleTimeout();
+  }
+
+  function start(): () => void {
+    foregroundSince = clock.getInstant();
+    const subscriptions = [
+      store.subscribe(handleCommit),
+      lifecycle.subscribe(handleLifecycle),
+      clock.subscribe(() => void refresh()),
+    ];
+    return () => {
+      cancelTimer();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  return {
+    start,
+    refresh,
+    permission,
+    requestPermission,
+    openNotificationSettings: () => notifier.openNotificationSettings(),
+  };
+}
