@@ -1,0 +1,28 @@
+import { getNextOccurrenceId } from '@/domain/completion';
+import { isLive, type Records, type Todo } from '@/domain/records';
+import type { OccurrenceRef } from './queue-entry';
+
+/**
+ * Follows the series from `ref.todoId` towards `ref.dueDate`, and returns the last occurrence that is not after that
+ * date. It is an earlier one than `ref` names while that one is still open, or if the series skipped the date.
+ * Returns null if the occurrence is deleted.
+ */
+export function findOccurrence(records: Records, ref: OccurrenceRef): Todo | null {
+  let todo = records.todos.get(ref.todoId);
+  while (todo && isBeforeOccurrence(todo, ref)) {
+    const next = records.todos.get(getNextOccurrenceId(todo.id));
+    // An open to-do has a deleted successor after it was unchecked.
+    if (!next || (todo.completedAt === null && isLive(todo)) || isAfterOccurrence(next, ref)) break;
+    todo = next;
+  }
+  return todo && isLive(todo) ? todo : null;
+}
+
+/** True if `todo` repeats and `ref` names a later date of its series. */
+export function isBeforeOccurrence(todo: Todo, { dueDate }: OccurrenceRef): boolean {
+  return todo.repeatRuleId !== null && dueDate !== null && (todo.dueDate === null || todo.dueDate < dueDate);
+}
+
+function isAfterOccurrence(todo: Todo, { dueDate }: OccurrenceRef): boolean {
+  return dueDate !== null && todo.dueDate !== null && todo.dueDate > dueDate;
+}
