@@ -31,6 +31,7 @@ export function buildSnapshot(source: SnapshotSource, now: Moment, formatter: Fo
   const { parseLang, morningTime, eveningTime, weekStart } = settings;
   const { open, completed } = partitionTodos(records.todos);
   const tagIndex = getTagIndex(records.tags);
+  const duplicateTags = [...tagIndex.byId].filter(([id, representative]) => id !== representative.id);
   const lastDate = addDays(now.date, SNAPSHOT_DAY_COUNT);
   const tagWidgetsUnlocked = !needsPro(entitlement, { kind: 'widgetSource', source: 'tag' });
 
@@ -59,6 +60,7 @@ export function buildSnapshot(source: SnapshotSource, now: Moment, formatter: Fo
       id: tag.id,
       name: tag.name,
       colorIndex: tag.colorIndex,
+      duplicateIds: duplicateTags.filter(([, representative]) => representative === tag).map(([id]) => id),
       omittedCount: todosByTag.get(tag)?.filter(isOmitted).length ?? 0,
     })),
     rows: [...rowTodos].map((todo) =>

@@ -8,7 +8,7 @@ import type { OccurrenceRef } from './queue-entry';
  * Returns null if the occurrence is deleted.
  */
 export function findOccurrence(records: Records, ref: OccurrenceRef): Todo | null {
-  let todo = records.todos.get(ref.todoId);
+  let todo = findFirstOccurrence(records, ref.todoId);
   while (todo && isBeforeOccurrence(todo, ref)) {
     const next = records.todos.get(getNextOccurrenceId(todo.id));
     // An open to-do has a deleted successor after it was unchecked.
@@ -21,6 +21,19 @@ export function findOccurrence(records: Records, ref: OccurrenceRef): Todo | nul
 /** True if `todo` repeats and `ref` names a later date of its series. */
 export function isBeforeOccurrence(todo: Todo, { dueDate }: OccurrenceRef): boolean {
   return todo.repeatRuleId !== null && dueDate !== null && (todo.dueDate === null || todo.dueDate < dueDate);
+}
+
+/** A reminder can name an occurrence that was withdrawn when the previous one was unchecked in a widget. */
+function findFirstOccurrence(records: Records, todoId: string): Todo | undefined {
+  const todo = records.todos.get(todoId);
+  if (!todo || isLive(todo) || todo.repeatRuleId === null) return todo;
+  const reopenedTodo = [...records.todos.values()].find(
+    (other) =>
+      other.repeatRuleId === todo.repeatRuleId &&
+      other.completedAt === null &&
+      getNextOccurrenceId(other.id) === todoId,
+  );
+  return reopenedTodo ?? todo;
 }
 
 function isAfterOccurrence(todo: Todo, { dueDate }: OccurrenceRef): boolean {

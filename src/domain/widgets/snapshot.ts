@@ -46,6 +46,8 @@ export interface WidgetTag {
   id: string;
   name: string;
   colorIndex: number;
+  /** Other records with this name, from other devices. A widget's configuration can hold any of them. */
+  duplicateIds: string[];
   /** The number of the tag's open to-dos that have no row. */
   omittedCount: number;
 }
