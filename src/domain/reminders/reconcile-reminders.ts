@@ -1,6 +1,7 @@
 import type { Moment } from '@/domain/clock';
 import { findLiveTodo, type Records } from '@/domain/records';
-import { compareFireTimes, firesAfter, SYSTEM_REMINDER_LIMIT, type Reminder } from './reminder';
+import type { MergeableEntry } from '@/domain/widgets/parse-queue';
+import { compareFireTimes, firesAfter, getReminderId, SYSTEM_REMINDER_LIMIT, type Reminder } from './reminder';
 
 /** Apply `cancelledIds` first, so that the system's limit is never exceeded. */
 export interface ReminderUpdate {
@@ -14,21 +15,25 @@ interface ReconcileInput {
   planned: readonly Reminder[];
   pending: readonly Reminder[];
   delivered: readonly Reminder[];
-  /** The to-dos that were added by voice and still wait in the pending queue. Their reminders stay. */
-  queuedTodoIds: ReadonlySet<string>;
+  /** The pending queue, in order. The system's notifications already reflect it, and `records` may not. */
+  queue: readonly MergeableEntry[];
   /** Schedules a planned reminder even if an equal one is pending. */
   replacesAll: boolean;
 }
 
 /** Returns the calls that turn the system's notifications into the planned ones. */
 export function reconcileReminders(input: ReconcileInput): ReminderUpdate {
-  const { records, now, planned, pending, delivered, queuedTodoIds, replacesAll } = input;
+  const { records, now, planned, pending, delivered, queue, replacesAll } = input;
+  const queuedTodoIds = new Set(queue.filter(({ kind }) => kind === 'add').map(({ todoId }) => todoId));
   const isQueued = ({ todoId }: Reminder) => queuedTodoIds.has(todoId) && !records.todos.has(todoId);
+  const checkedIds = getCheckedReminderIds(queue);
   const pendingById = new Map(pending.map((reminder) => [reminder.id, reminder]));
   const isPending = (reminder: Reminder) => isSameReminder(reminder, pendingById.get(reminder.id));
 
   // A reminder of the current minute can no longer be scheduled, but a pending one may be about to fire.
-  const schedulable = planned.filter((reminder) => firesAfter(reminder, now) || isPending(reminder));
+  const schedulable = planned
+    .filter(({ id }) => !checkedIds.has(id))
+    .filter((reminder) => firesAfter(reminder, now) || isPending(reminder));
   const { kept, cancelledIds } = applySystemLimit(pending, [...pending.filter(isQueued), ...schedulable]);
   const obsolete = delivered.filter((reminder) => !isQueued(reminder) && isObsolete(records, reminder));
   return {
@@ -41,6 +46,17 @@ export function reconcileReminders(input: ReconcileInput): ReminderUpdate {
 export function addReminders(pending: readonly Reminder[], added: readonly Reminder[]): ReminderUpdate {
   const { kept, cancelledIds } = applySystemLimit(pending, [...pending, ...added]);
   return { cancelledIds, scheduled: kept.filter((reminder) => added.includes(reminder)) };
+}
+
+function getCheckedReminderIds(queue: readonly MergeableEntry[]): Set<string> {
+  const checkedIds = new Set<string>();
+  for (const entry of queue) {
+    if (entry.kind !== 'completion' || entry.dueDate === null) continue;
+    const id = getReminderId(entry.todoId, entry.dueDate);
+    if (entry.isCompleted) checkedIds.add(id);
+    else checkedIds.delete(id);
+  }
+  return checkedIds;
 }
 
 function applySystemLimit(

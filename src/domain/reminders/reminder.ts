@@ -4,6 +4,9 @@ import type { Moment } from '@/domain/clock';
 /** iOS keeps at most this many pending notifications for an app. */
 export const SYSTEM_REMINDER_LIMIT = 64;
 
+/** The system's provisional and ephemeral states count as `granted`. */
+export type NotificationPermission = 'notDetermined' | 'granted' | 'denied';
+
 /** The local notification for one occurrence of a to-do. */
 export interface Reminder {
   /** `<todoId>:<occurrenceDate>`. The widget derives the same id to cancel the reminder of a checked item. */

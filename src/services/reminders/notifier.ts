@@ -1,9 +1,6 @@
-import type { Reminder } from '@/domain/reminders/reminder';
+import type { NotificationPermission, Reminder } from '@/domain/reminders/reminder';
 
-export type { Reminder };
-
-/** The system's provisional and ephemeral states count as `granted`. */
-export type NotificationPermission = 'notDetermined' | 'granted' | 'denied';
+export type { NotificationPermission, Reminder };
 
 /** The system's local notifications. */
 export interface Notifier {

@@ -4,11 +4,13 @@ import { planReminders } from '@/domain/reminders/plan-reminders';
 import { reconcileReminders } from '@/domain/reminders/reconcile-reminders';
 import { hasNewReminder } from '@/domain/reminders/new-reminder';
 import type { Todo } from '@/domain/records';
+import { parseQueue } from '@/domain/widgets/parse-queue';
 import { createObservable, type Observable } from '@/services/emitter';
 import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
 import type { Store } from '@/services/store/store';
 import { getRecordKey } from '@/services/store/storage-format';
+import type { AppGroup } from '@/services/widgets/app-group';
 import type { NotificationPermission, Notifier } from './notifier';
 
 /** Commits within this time share one reconciliation, which also keeps it out of the frame of a tap. */
@@ -28,9 +30,11 @@ interface Dependencies {
   lifecycle: Lifecycle;
   formatter: Formatter;
   notifier: Notifier;
+  appGroup: AppGroup;
 }
 
-export function createReminderService({ store, clock, lifecycle, formatter, notifier }: Dependencies): ReminderService {
+export function createReminderService(dependencies: Dependencies): ReminderService {
+  const { store, clock, lifecycle, formatter, notifier, appGroup } = dependencies;
   const permission = createObservable<NotificationPermission>('notDetermined');
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastState = store.getState();
@@ -42,8 +46,11 @@ export function createReminderService({ store, clock, lifecycle, formatter, noti
 
   const reconcile = createSerialTask(async () => {
     permission.setValue(await notifier.getPermission());
+    // A voice add is queued before its reminder is scheduled, and stored before it leaves the queue. Reading in this
+    // order therefore finds the to-do of every pending reminder in the queue or in the store.
     const pending = await notifier.getPendingReminders();
     const delivered = await notifier.getDeliveredReminders();
+    const queue = parseQueue(await appGroup.readQueueEntries()).flatMap(({ entry }) => entry ?? []);
     const { records, settings } = store.getState();
     const now = getMoment(clock);
     const utcOffset = clock.getUtcOffset(now.instant);
@@ -53,7 +60,7 @@ export function createReminderService({ store, clock, lifecycle, formatter, noti
       planned: planReminders(records, { clock, formatter, untimedReminderTime: settings.untimedReminderTime }),
       pending,
       delivered,
-      queuedTodoIds: new Set(pending.map(({ todoId }) => todoId).filter((id) => !records.todos.has(id))),
+      queue,
       // A pending trigger may keep the instant of the zone in which it was scheduled.
       replacesAll: utcOffset !== scheduledUtcOffset,
     });
@@ -66,11 +73,11 @@ export function createReminderService({ store, clock, lifecycle, formatter, noti
 
   function refresh(): Promise<void> {
     // Each run compares the plan with what the system holds, so the next run repairs a failed one.
-    return reconcile().catch(() => undefined);
+    return reconcile().catch((error) => console.warn('The reminders were not reconciled.', error));
   }
 
   async function requestPermission(): Promise<void> {
-    await notifier.requestPermission().catch(() => undefined);
+    await notifier.requestPermission().catch((error) => console.warn('The permission request failed.', error));
     await refresh();
   }
 
