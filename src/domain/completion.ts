@@ -55,13 +55,22 @@ export function createNextOccurrence(records: Records, source: Todo, completionD
   return { todos: [occurrence], subtasks: [...copies, ...obsoleteSubtasks] };
 }
 
-/** Deletes the next occurrence of `source`, unless the user has edited it or its subtasks. */
-function withdrawNextOccurrence(records: Records, source: Todo, now: Instant): Changes {
+/**
+ * Deletes the next occurrence of `source`, unless the user has edited it or its subtasks. The tombstone takes the
+ * earliest possible stamp, so it never overwrites an edit of the occurrence on another device.
+ */
+export function withdrawNextOccurrence(records: Records, source: Todo, now: Instant): Changes {
   const occurrence = findLiveTodo(records, getNextOccurrenceId(source.id));
   if (!occurrence) return {};
   const subtasks = getSubtaskRecords(records, occurrence.id);
   const isUntouched = [occurrence, ...subtasks].every((record) => record.updatedAt <= occurrence.createdAt);
-  return isUntouched ? { todos: [deleteRecord(occurrence, now)] } : {};
+  const stamp = occurrence.updatedAt + 1;
+  return isUntouched ? { todos: [{ ...occurrence, createdAt: stamp, updatedAt: stamp, deletedAt: now }] } : {};
+}
+
+/** Tells an occurrence that an uncheck deleted from one that the user deleted to end the series. */
+export function isWithdrawn(occurrence: Todo): boolean {
+  return !isLive(occurrence) && occurrence.updatedAt <= occurrence.createdAt;
 }
 
 function getSubtaskRecords(records: Records, todoId: string): Subtask[] {

@@ -1,4 +1,4 @@
-import { applyChanges, combineChanges, getChangedRecords } from '@/domain/changes';
+import { applyChanges, buildChanges, getChangedRecords, type Changes } from '@/domain/changes';
 import { RECORD_TYPES, type BaseRecord, type Records, type RecordType } from '@/domain/records';
 import { createObservable, type Observable, type Unsubscribe } from '@/services/emitter';
 import type { Commit, MetadataKey, RecordRef, StoreState, SyncQueueEntry } from './state';
@@ -43,9 +43,12 @@ export async function openStore(storage: KeyValueStorage): Promise<Store> {
     buffer.setValue(key, { record, queued } satisfies StoredRecord);
   }
 
-  function getUpdatedAtBeforeTap(todoId: string): number | undefined {
+  /** An occurrence that one commit both creates and taps has no stored version, and was stamped with `createdAt`. */
+  function getUpdatedAtBeforeTap(todoId: string, syncedRecords: Changes, changes: Changes): number | undefined {
+    const findTodo = ({ todos }: Changes) => todos?.find(({ id }) => id === todoId);
     const entry = syncQueue.get(getRecordKey({ type: 'todos', id: todoId }));
-    return entry?.updatedAtBeforeTap ?? state.getValue().records.todos.get(todoId)?.updatedAt;
+    const previous = findTodo(syncedRecords) ?? state.getValue().records.todos.get(todoId);
+    return entry?.updatedAtBeforeTap ?? previous?.updatedAt ?? findTodo(changes)?.createdAt;
   }
 
   function stageRecords({ changes = {}, tappedTodoIds, syncedRecords = {}, purgedRecords = [] }: Commit): Records {
@@ -56,11 +59,14 @@ export async function openStore(storage: KeyValueStorage): Promise<Store> {
     for (const type of RECORD_TYPES) {
       for (const record of getChangedRecords(syncedRecords, type)) stageRecord(type, record);
       for (const record of getChangedRecords(changes, type)) {
-        const updatedAtBeforeTap = tappedTodoIds?.has(record.id) ? getUpdatedAtBeforeTap(record.id) : undefined;
+        const updatedAtBeforeTap = tappedTodoIds?.has(record.id)
+          ? getUpdatedAtBeforeTap(record.id, syncedRecords, changes)
+          : undefined;
         stageRecord(type, record, { updatedAtBeforeTap });
       }
     }
-    return applyChanges(removeRecords(state.getValue().records, purgedRecords), combineChanges(syncedRecords, changes));
+    const remaining = removeRecords(state.getValue().records, purgedRecords);
+    return applyNewVersions(applyNewVersions(remaining, syncedRecords), changes);
   }
 
   function startWrite(): void {
@@ -97,6 +103,14 @@ export async function openStore(storage: KeyValueStorage): Promise<Store> {
     startWrite,
     hasWriteFailed: buffer.hasFailed,
   };
+}
+
+/** A record that only enters or leaves the sync queue keeps its table's identity, so no screen renders again. */
+function applyNewVersions(records: Records, changes: Changes): Records {
+  const newVersions = buildChanges((type) =>
+    getChangedRecords(changes, type).filter((record) => record !== records[type].get(record.id)),
+  );
+  return applyChanges(records, newVersions);
 }
 
 function removeRecords(records: Records, refs: readonly RecordRef[]): Records {
