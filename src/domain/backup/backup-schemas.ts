@@ -11,8 +11,15 @@ import {
   weekdaySchema,
 } from '@/domain/record-schemas';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { BACKUP_VERSION } from './backup';
 
-const dateTimeSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+const isoDateTimeSchema = z.iso.datetime({ offset: true });
+// Scripts write a space in place of the `T`, or an offset without its colon.
+const scriptDateTimeSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(isoDateTimeSchema);
+const dateTimeSchema = z.union([isoDateTimeSchema, scriptDateTimeSchema]).transform((text) => Date.parse(text));
 const optionalDateTimeSchema = dateTimeSchema.nullable().default(null);
 const stampFields = { updatedAt: dateTimeSchema, deletedAt: optionalDateTimeSchema };
 
@@ -44,12 +51,13 @@ const settingsSchema = z.object({
 }) satisfies z.ZodType<Settings>;
 
 /** What makes a JSON value a backup of any version. */
-export const backupHeaderSchema = z.object({ version: z.int().positive(), exportedAt: z.string() });
+export const backupHeaderSchema = z.object({ version: z.coerce.number(), exportedAt: z.string() });
 
 // Records are validated one at a time, to report progress and to stop at the first invalid one.
 const recordListSchema = z.custom<unknown[]>(Array.isArray);
 
 export const backupFileSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
   exportedAt: dateTimeSchema,
   todos: recordListSchema,
   subtasks: recordListSchema,

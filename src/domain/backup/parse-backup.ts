@@ -53,7 +53,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(content);
   } catch {
-    throw new BackupError({ kind: content.startsWith('{') ? 'damaged' : 'notBackup' });
+    const resemblesBackup = content.startsWith('{') || content.includes('"exportedAt"');
+    throw new BackupError({ kind: resemblesBackup ? 'damaged' : 'notBackup' });
   }
 }
 

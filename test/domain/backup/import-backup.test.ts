@@ -1,0 +1,94 @@
+import { createBackup } from '@/domain/backup/backup';
+import { getMergeChanges, getReplaceChanges, getRestoredSettings } from '@/domain/backup/import-backup';
+import type { Changes } from '@/domain/changes';
+import { FREE_ENTITLEMENT } from '@/domain/pro';
+import { deleteRecord, editRecord } from '@/domain/records';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { CREATED_AT, createRecords, createRepeatRule, createSubtask, createTodo } from '../../support/records';
+
+const EDITED_AT = CREATED_AT + 1000;
+const NOW = CREATED_AT + 2000;
+const todo = createTodo({ title: 'Original' });
+const editedTodo = editRecord(todo, { title: 'Edited' }, EDITED_AT);
+const createBackupOf = (changes: Changes) => createBackup(createRecords(changes), DEFAULT_SETTINGS, NOW);
+
+describe('createBackup', () => {
+  it('leaves out a deleted to-do and its subtasks', () => {
+    const { records } = createBackupOf({ todos: [deleteRecord(todo, NOW)], subtasks: [createSubtask(todo)] });
+
+    expect(records).toEqual({ todos: [], subtasks: [], tags: [], repeatRules: [] });
+  });
+
+  it('includes a deleted rule only if a live to-do refers to it', () => {
+    const usedRule = deleteRecord(createRepeatRule({ kind: 'daily' }), NOW);
+    const unusedRule = deleteRecord(createRepeatRule({ kind: 'weekdays' }), NOW);
+
+    const { records } = createBackupOf({
+      todos: [createTodo({ repeatRuleId: usedRule.id })],
+      repeatRules: [usedRule, unusedRule],
+    });
+
+    expect(records.repeatRules).toEqual([{ ...usedRule, deletedAt: null }]);
+  });
+});
+
+describe('getMergeChanges', () => {
+  it.each([
+    ['adds a record that the device lacks', [], [todo], [todo]],
+    ['takes a newer record from the file', [todo], [editedTodo], [editedTodo]],
+    ['keeps a newer record on the device', [editedTodo], [todo], []],
+    ['leaves an equal record alone', [todo], [todo], []],
+    ['deletes nothing', [todo], [], []],
+    [
+      'restores a deleted record with a new stamp',
+      [deleteRecord(todo, EDITED_AT)],
+      [todo],
+      [{ ...todo, updatedAt: NOW }],
+    ],
+    [
+      'stamps later than a tombstone from a device with a fast clock',
+      [deleteRecord(todo, NOW + 500)],
+      [todo],
+      [{ ...todo, updatedAt: NOW + 501 }],
+    ],
+  ])('%s', (_, deviceTodos, fileTodos, expected) => {
+    const changes = getMergeChanges(createRecords({ todos: deviceTodos }), createBackupOf({ todos: fileTodos }), NOW);
+
+    expect(changes.todos).toEqual(expected);
+  });
+});
+
+describe('getReplaceChanges', () => {
+  it.each([
+    ['stamps a record that the device lacks', [], [todo], [{ ...todo, updatedAt: NOW }]],
+    ['overwrites a newer record', [editedTodo], [todo], [{ ...todo, updatedAt: NOW }]],
+    ['tombstones a record that the file lacks', [todo], [], [deleteRecord(todo, NOW)]],
+    ['leaves a tombstone alone', [deleteRecord(todo, EDITED_AT)], [], []],
+  ])('%s', (_, deviceTodos, fileTodos, expected) => {
+    const changes = getReplaceChanges(createRecords({ todos: deviceTodos }), createBackupOf({ todos: fileTodos }), NOW);
+
+    expect(changes.todos).toEqual(expected);
+  });
+});
+
+describe('getRestoredSettings', () => {
+  const typing = {
+    parseLang: 'ko',
+    morningTime: '07:00',
+    eveningTime: '21:00',
+    untimedReminderTime: '08:00',
+    weekStart: 0,
+  } as const;
+  const appearance = { accentIndex: 4, iconVariant: 'dark' } as const;
+  const backup = createBackup(createRecords(), { ...typing, ...appearance, syncEnabled: false, lastSyncAt: NOW }, NOW);
+
+  it('restores neither sync nor appearance without Pro', () => {
+    expect(getRestoredSettings(backup, FREE_ENTITLEMENT)).toEqual(typing);
+  });
+
+  it('restores the appearance with Pro', () => {
+    const entitlement = { proUnlocked: true, source: 'purchase', transactionId: '1' } as const;
+
+    expect(getRestoredSettings(backup, entitlement)).toEqual({ ...typing, ...appearance });
+  });
+});
