@@ -3,13 +3,17 @@ import { SyncError } from './sync-store';
 
 export type SyncStatus = SyncOutcome | 'off' | 'syncing' | 'waiting' | 'signedOut' | 'storageFull';
 
-const ACTION_STATUSES = ['signedOut', 'storageFull', 'accountChanged', 'cloudDataDeleted', 'updateRequired'] as const;
+export type ConfirmationStatus = 'accountChanged' | 'cloudDataDeleted';
+export type ActionStatus = ConfirmationStatus | 'signedOut' | 'storageFull' | 'updateRequired';
 
-/** A status that lasts until the user does something. */
-export type ActionStatus = (typeof ACTION_STATUSES)[number];
+/** Whether sync is paused until the user confirms an upload. */
+export function isConfirmationStatus(status: SyncStatus): status is ConfirmationStatus {
+  return status === 'accountChanged' || status === 'cloudDataDeleted';
+}
 
+/** Whether the status lasts until the user does something. */
 export function isActionStatus(status: SyncStatus): status is ActionStatus {
-  return (ACTION_STATUSES as readonly SyncStatus[]).includes(status);
+  return isConfirmationStatus(status) || ['signedOut', 'storageFull', 'updateRequired'].includes(status);
 }
 
 export function getFailureStatus(error: unknown): SyncStatus {
