@@ -45,7 +45,7 @@ export function createBackupService({ store, clock, backupFiles, backupStorage }
 
   function reportProgress(fraction: number): Promise<void> {
     progress.setValue(fraction);
-    return new Promise((resolve) => setTimeout(resolve, 0));
+    return yieldToRenderer();
   }
 
   function serializeState({ records, settings }: StoreState): Promise<string> {
@@ -70,6 +70,7 @@ export function createBackupService({ store, clock, backupFiles, backupStorage }
   }
 
   async function mergeBackup(backup: Backup): Promise<'merged' | 'unchanged'> {
+    await yieldToRenderer();
     const changes = getMergeChanges(store.getState().records, backup, clock.getInstant());
     if (!hasChanges(changes)) return 'unchanged';
     store.commit({ changes });
@@ -122,6 +123,11 @@ export function createBackupService({ store, clock, backupFiles, backupStorage }
     getSafetyCopyInstant: () => store.getMetadata(SAFETY_COPY)?.createdAt ?? null,
     readSafetyCopy,
   };
+}
+
+/** Lets the screen draw its progress before the next stretch of synchronous work. */
+function yieldToRenderer(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 function throwUnreadable(): never {

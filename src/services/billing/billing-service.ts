@@ -1,7 +1,7 @@
 import { findGrantedEntitlement, resolveEntitlement, type Transaction } from '@/domain/billing/entitlement';
+import { getEffectiveIconVariant } from '@/domain/billing/icon-variant';
 import { PRO_PRODUCT_ID, PRODUCT_IDS } from '@/domain/billing/products';
-import { needsPro } from '@/domain/pro';
-import { DEFAULT_SETTINGS, type IconVariant } from '@/domain/settings';
+import type { IconVariant } from '@/domain/settings';
 import { createObservable, type Observable } from '@/services/emitter';
 import type { BackgroundService } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
@@ -85,8 +85,7 @@ export function createBillingService({ store, billing, appIcon }: Dependencies):
 
   function getEffectiveIcon(): IconVariant {
     const { entitlement, settings } = store.getState();
-    const { iconVariant } = settings;
-    return needsPro(entitlement, { kind: 'icon', iconVariant }) ? DEFAULT_SETTINGS.iconVariant : iconVariant;
+    return getEffectiveIconVariant(settings, entitlement);
   }
 
   /** Makes the Home Screen follow a refund, a restored purchase or a restored backup. */
@@ -99,7 +98,9 @@ export function createBillingService({ store, billing, appIcon }: Dependencies):
   });
 
   async function selectIcon(iconVariant: IconVariant): Promise<void> {
-    await appIcon.setVariant(iconVariant);
+    // After a purchase, `updateIcon` can already be setting an icon that was chosen before a refund.
+    await updateIcon();
+    if ((await appIcon.getVariant()) !== iconVariant) await appIcon.setVariant(iconVariant);
     store.commit({ settings: { iconVariant } });
   }
 

@@ -1,3 +1,55 @@
-export const en = {};
+export const en = {
+  title: 'Hanjul Pro',
+  tagline: 'Pay once. Keep it for good.',
+  ownedTagline: 'It’s all yours. Thank you!',
+  feature: {
+    repeats: { title: 'Advanced repeats', detail: 'Mon/Wed/Fri, every 3 days, last Friday' },
+    widgets: { title: 'A widget for every tag', detail: 'Groceries here, work over there' },
+    accents: { title: '7 accent colours', detail: 'In the app and in your widgets' },
+    icons: { title: 'Dark and light icons', detail: 'Match your Home Screen' },
+  },
+  loadingPrice: 'Getting the price…',
+  buyFor: 'Buy for {{price}}',
+  buy: 'Buy Hanjul Pro',
+  buying: 'Buying…',
+  saveWithoutRepeat: 'Save without the repeat',
+  restore: 'Restore purchase',
+  restoring: 'Restoring…',
+  unlocked: 'Hanjul Pro is unlocked. Thank you!',
+  storeUnreachable: 'Can’t reach the App Store.',
+  purchasePending: 'Waiting for approval. Pro unlocks as soon as the purchase goes through.',
+  purchaseFailed: 'The purchase didn’t go through. Please try again.',
+  restoreOutcome: {
+    restored: 'Your purchase is restored',
+    nothingToRestore: 'Nothing to restore. This Apple Account hasn’t bought Pro.',
+    failed: 'Couldn’t restore. Check your connection and try again.',
+  },
+};
 
-export const ko: typeof en = {};
+export const ko: typeof en = {
+  title: '한줄 Pro',
+  tagline: '한 번만 결제하고 계속 쓰세요.',
+  ownedTagline: '모든 기능을 쓰고 있어요. 고마워요!',
+  feature: {
+    repeats: { title: '고급 반복', detail: '월·수·금, 3일마다, 마지막 금요일' },
+    widgets: { title: '태그별 위젯', detail: '장보기는 여기, 회사 일은 저기' },
+    accents: { title: '7가지 테마 색상', detail: '앱과 위젯에 함께 적용돼요' },
+    icons: { title: '다크·라이트 아이콘', detail: '홈 화면에 어울리게 골라요' },
+  },
+  loadingPrice: '가격 확인 중…',
+  buyFor: '{{price}}에 구매하기',
+  buy: '한줄 Pro 구매하기',
+  buying: '구매하는 중…',
+  saveWithoutRepeat: '반복 없이 저장',
+  restore: '구매 복원',
+  restoring: '복원하는 중…',
+  unlocked: '이제 한줄 Pro를 쓸 수 있어요. 고마워요!',
+  storeUnreachable: 'App Store에 연결할 수 없어요.',
+  purchasePending: '승인을 기다리고 있어요. 승인되면 바로 Pro를 쓸 수 있어요.',
+  purchaseFailed: '구매를 완료하지 못했어요. 다시 시도해 주세요.',
+  restoreOutcome: {
+    restored: '구매를 복원했어요',
+    nothingToRestore: '이 Apple 계정에는 복원할 구매 내역이 없어요.',
+    failed: '복원하지 못했어요. 연결을 확인하고 다시 시도해 주세요.',
+  },
+};

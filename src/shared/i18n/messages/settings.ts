@@ -1,3 +1,74 @@
-export const en = {};
+export const en = {
+  proStatus: {
+    free: 'One purchase, no subscription',
+    pending: 'Waiting for approval',
+    purchase: 'Unlocked. Thank you!',
+    legacyMigration: 'Included with your earlier purchase',
+  },
+  appearance: 'Appearance',
+  accent: 'Accent colour',
+  appIcon: 'App icon',
+  icon: { light: 'Light icon', dark: 'Dark icon' },
+  iconFailed: 'Couldn’t change the icon. Please try again.',
+  typing: 'Typing',
+  language: {
+    title: 'Language',
+    explanation: 'The language in which Hanjul reads dates, times and repeats. Auto reads both.',
+    auto: 'Auto',
+    en: 'English',
+    ko: '한국어',
+  },
+  morningTime: { title: 'Morning', explanation: '“Tomorrow morning” means {{time}}.' },
+  eveningTime: { title: 'Evening', explanation: '“Tomorrow evening” means {{time}}.' },
+  untimedReminderTime: {
+    title: 'Untimed reminders',
+    explanation: 'A reminder for a to-do without a time counts from {{time}}.',
+  },
+  meridiem: 'AM or PM',
+  hour: 'Hour',
+  minute: 'Minute',
+  weekStart: { title: 'Week starts on', explanation: 'Decides which days “this week” and “next week” mean.' },
+  about: 'About',
+  version: 'Version',
+  licences: {
+    title: 'Licences',
+    font: 'Typeface',
+    icons: 'Icons',
+    openFailed: 'Couldn’t open the link.',
+  },
+};
 
-export const ko: typeof en = {};
+export const ko: typeof en = {
+  proStatus: {
+    free: '구독 없이 한 번만 결제해요',
+    pending: '승인을 기다리는 중',
+    purchase: '이용 중이에요. 고마워요!',
+    legacyMigration: '이전 구매로 이용 중이에요',
+  },
+  appearance: '화면',
+  accent: '테마 색상',
+  appIcon: '앱 아이콘',
+  icon: { light: '라이트 아이콘', dark: '다크 아이콘' },
+  iconFailed: '아이콘을 바꾸지 못했어요. 다시 시도해 주세요.',
+  typing: '입력',
+  language: {
+    title: '인식 언어',
+    explanation: '날짜, 시간, 반복을 알아들을 언어예요. 자동은 두 언어를 모두 알아들어요.',
+    auto: '자동',
+    en: 'English',
+    ko: '한국어',
+  },
+  morningTime: { title: '아침', explanation: '‘내일 아침’이라고 쓰면 {{time}}에 맞춰요.' },
+  eveningTime: { title: '저녁', explanation: '‘내일 저녁’이라고 쓰면 {{time}}에 맞춰요.' },
+  untimedReminderTime: {
+    title: '시간 없는 할 일 알림',
+    explanation: '시간이 없는 할 일의 알림은 {{time}} 기준이에요.',
+  },
+  meridiem: '오전 또는 오후',
+  hour: '시',
+  minute: '분',
+  weekStart: { title: '한 주의 시작', explanation: '‘이번 주’와 ‘다음 주’를 나누는 기준이에요.' },
+  about: '앱 정보',
+  version: '버전',
+  licences: { title: '라이선스', font: '글꼴', icons: '아이콘', openFailed: '링크를 열지 못했어요.' },
+};

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { NavigationBar } from '@/shared/screen/NavigationBar';
+import { Screen } from '@/shared/screen/Screen';
+import { SyncSection } from '@/shared/sync/SyncSection';
+import { AboutSection } from './components/AboutSection';
+import { AppearanceSection } from './components/AppearanceSection';
+import { BackupSection } from './components/BackupSection';
+import { ProSection } from './components/ProSection';
+import { RestoreSection } from './components/RestoreSection';
+import { TypingSection } from './components/TypingSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen variant="grouped">
+      <NavigationBar title={t('screen.settings')} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <ProSection />
+        <AppearanceSection />
+        <TypingSection />
+        <SyncSection />
+        <BackupSection />
+        <RestoreSection />
+        <AboutSection />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 },
+});
