@@ -1,0 +1,103 @@
+// Builds the expressions that both languages need.
+import { createWeekdayRepeat, MAX_REPEAT_INTERVAL } from '@/domain/repeat';
+import type {
+  ClockTime,
+  DateExpression,
+  DayInMonth,
+  Duration,
+  MonthExpression,
+  RepeatExpression,
+  TimeExpression,
+} from './expressions';
+import { LAST } from './expressions';
+
+const MINUTES_PER_DAY = 24 * 60;
+const DAYS_PER_HALF_MONTH = 15;
+
+export const NOON: TimeExpression = { type: 'clock', hour: 12, minute: 0, meridiem: 'pm' };
+export const MIDNIGHT: TimeExpression = { type: 'clock', hour: 24, minute: 0 };
+
+export function createDayOffset(days: number): DateExpression {
+  return { type: 'offset', days };
+}
+
+export function createDayInMonth(day: DayInMonth, month: MonthExpression = {}): DateExpression {
+  return { type: 'dayInMonth', day, ...month };
+}
+
+export function scaleDuration(
+  { months = 0, days = 0, businessDays = 0, minutes = 0 }: Duration,
+  factor: number,
+): Duration {
+  return {
+    months: months * factor,
+    days: days * factor,
+    businessDays: businessDays * factor,
+    minutes: minutes * factor,
+  };
+}
+
+export function sumDurations(durations: readonly Duration[]): Duration {
+  const sumField = (field: keyof Duration) => durations.reduce((sum, duration) => sum + (duration[field] ?? 0), 0);
+  return {
+    months: sumField('months'),
+    days: sumField('days'),
+    businessDays: sumField('businessDays'),
+    minutes: sumField('minutes'),
+  };
+}
+
+/** Returns null if `duration` has hours or minutes. Half a week rounds up to 4 days. */
+export function createDateOffset(duration: Duration, from?: DateExpression): DateExpression | null {
+  const { months = 0, days = 0, businessDays = 0, minutes } = duration;
+  if (minutes || !Number.isInteger(businessDays)) return null;
+  const dayCount = Math.ceil(days + (months % 1) * 2 * DAYS_PER_HALF_MONTH);
+  return { type: 'offset', months: Math.trunc(months), days: dayCount, businessDays, from, dayPart: from?.dayPart };
+}
+
+/** Returns null unless `duration` has hours or minutes. */
+export function createTimeOffset({ months, days = 0, businessDays, minutes }: Duration): TimeExpression | null {
+  if (!minutes || months || businessDays) return null;
+  return { type: 'offset', minutes: Math.ceil(days * MINUTES_PER_DAY + minutes) };
+}
+
+/** In "3-5pm" and "11-1pm" the end settles AM/PM for the start. */
+export function getRangeStart(start: ClockTime, end: ClockTime): TimeExpression {
+  const isSettledByEnd = !start.meridiem && (end.meridiem === 'am' || end.meridiem === 'pm');
+  if (!isSettledByEnd) return { type: 'clock', ...start };
+  const isInSameHalf = start.hour % 12 <= end.hour % 12;
+  return { type: 'clock', ...start, meridiem: isInSameHalf === (end.meridiem === 'am') ? 'am' : 'pm' };
+}
+
+/** Returns the weekdays from `first` to `last`, both included. */
+export function getWeekdayRange(first: number, last: number): number[] {
+  return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7);
+}
+
+export function repeatOnWeekdays(weekdays: readonly number[]): RepeatExpression {
+  return { repeat: createWeekdayRepeat(weekdays) };
+}
+
+/** Returns null for a day that no repeat can hold, such as the second Thursday. */
+export function repeatOnDayInMonth(day: DayInMonth): RepeatExpression | null {
+  if (typeof day !== 'number') {
+    return day.ordinal === LAST ? { repeat: { kind: 'monthlyLastWeekday', weekdays: [day.weekday] } } : null;
+  }
+  return day <= 31 ? { repeat: { kind: 'monthlyDay', dayOfMonth: day === LAST ? 31 : day } } : null;
+}
+
+/** Returns null for a period that no repeat can hold, such as 2 months, or 2 weeks on several weekdays. */
+export function repeatEvery(
+  { months, days = 0, businessDays, minutes }: Duration,
+  weekdays?: readonly number[],
+): RepeatExpression | null {
+  if (minutes) return days || months || minutes !== MINUTES_PER_DAY ? null : { repeat: { kind: 'daily' } };
+  if (businessDays) return businessDays === 1 ? { repeat: { kind: 'weekdays' } } : null;
+  if (months) return months === 1 && !days && !weekdays ? { repeat: { kind: 'sameDayOfMonth' } } : null;
+  if (weekdays && (days === 1 || days === 7)) return repeatOnWeekdays(weekdays);
+  if (weekdays && (weekdays.length > 1 || days % 7 !== 0)) return null;
+  if (days === 1) return { repeat: { kind: 'daily' } };
+  if (days === 7) return { repeat: { kind: 'sameWeekday' } };
+  if (!Number.isInteger(days) || days < 1 || days > MAX_REPEAT_INTERVAL) return null;
+  return { repeat: { kind: 'everyNDays', interval: days }, startWeekday: weekdays?.[0] };
+}

@@ -1,0 +1,82 @@
+import { scaleDuration, sumDurations } from '@/domain/parser/builders';
+import type { Duration } from '@/domain/parser/expressions';
+import { noSpace, notAfter, notBefore } from '@/domain/parser/guards';
+import { decimal, integer, twoDigitMinute } from '@/domain/parser/numeric';
+import { lexicon, list, oneOf, rule } from '@/domain/parser/pattern';
+import { numberWord } from './numbers';
+
+export const unit = lexicon<Duration>({
+  'minute|minutes|min|mins': { minutes: 1 },
+  'hour|hours|hr|hrs': { minutes: 60 },
+  'day|days': { days: 1 },
+  'business day|business days|working day|working days|work day|work days|workday|workdays': { businessDays: 1 },
+  'week|weeks|wk|wks': { days: 7 },
+  'fortnight|fortnights': { days: 14 },
+  'month|months|mo|mos|mth|mths': { months: 1 },
+  'year|years|yr|yrs': { months: 12 },
+});
+
+const unitLetter = lexicon<Duration>({
+  m: { minutes: 1 },
+  h: { minutes: 60 },
+  d: { days: 1 },
+  w: { days: 7 },
+  y: { months: 12 },
+});
+
+const count = oneOf(decimal, numberWord);
+
+const amount = oneOf(
+  count,
+  lexicon({
+    'a|an|another': 1,
+    'a couple|a couple of|couple|couple of': 2,
+    'a few|few': 3,
+    'a hundred|one hundred': 100,
+    'half|half a|half an|a half|a half-|half-|1/2|1/2 an|½': 0.5,
+    'a quarter of an|quarter of an|a quarter|quarter|1/4': 0.25,
+    'three quarters of an|three-quarters of an|3/4|3/4 of an': 0.75,
+  }),
+  rule([count, 'and a half|and half|1/2|½'], (whole) => whole + 0.5),
+);
+
+const amountAndUnit = oneOf(
+  rule([amount, '[more]', unit], (factor, duration) => scaleDuration(duration, factor)),
+  rule([amount, unit, 'and a half'], (factor, duration) => scaleDuration(duration, factor + 0.5)),
+  rule([notAfter('print|model|render|draw|watch|see|scan|view'), decimal, unitLetter], (factor, duration) =>
+    scaleDuration(duration, factor),
+  ),
+  rule([integer(1, 24), 'h|hr', noSpace, twoDigitMinute], (hours, minutes) => ({ minutes: hours * 60 + minutes })),
+);
+
+/** 4 days, half an hour, 2 weeks and 3 days, 1h30 */
+export const duration = rule(
+  [
+    list(
+      amountAndUnit,
+      rule(['[and|,|, and]', amountAndUnit], (part) => part),
+      3,
+    ),
+  ],
+  sumDurations,
+);
+
+const notBeforePluralNoun = notBefore(
+  'blocks|intervals|increments|chunks|slots|sessions|bursts|sprints|segments|steps|shifts',
+);
+
+/** in 4 days, in 2 weeks' time, 10 minutes from now, 4 days later */
+export const offset = oneOf(
+  rule(
+    [
+      'in|within|after|in the next|within the next',
+      '[about|around|roughly|approx|approximately|exactly|like|just|another|~]',
+      duration,
+      "[time|'s time|' time|from now|or so]",
+      notBeforePluralNoun,
+    ],
+    (value) => value,
+  ),
+  rule(['[about|around]', duration, 'from now|from right now|later|hence'], (value) => value),
+  lexicon<Duration>({ 'within the hour|in the next hour|within the next hour': { minutes: 60 } }),
+);

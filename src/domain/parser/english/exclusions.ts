@@ -1,0 +1,62 @@
+// Phrases that contain a date word but stay in the title, whole.
+import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
+import { notBefore } from '@/domain/parser/guards';
+import { literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
+import { date } from './dates';
+import { duration } from './durations';
+import { calendarDate } from './months';
+import { ordinal } from './numbers';
+import { dayInMonth, EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
+import { time } from './times';
+import { dayPart, monthName, weekday } from './words';
+
+const exclude = (): Meaning => EXCLUDED;
+
+const name = literal(
+  'black friday|good friday|cyber monday|easter sunday|easter monday|palm sunday|ash wednesday|shrove tuesday|super tuesday|' +
+    'taco tuesday|casual friday|freaky friday|ruby tuesday|tgi friday|sunday school|sunday roast|sunday times|sunday paper|' +
+    'saturday night live|friday night lights|monday night football|tonight show|today show|usa today|psychology today|9/11|7/11 store',
+);
+
+const pastDate = oneOf(
+  rule(
+    [
+      'yesterday|last night|last week|last month|last year|last weekend',
+      optional(rule(['[on]', oneOf<unknown>(weekday, dayPart, calendarDate)], exclude)),
+    ],
+    exclude,
+  ),
+  rule(['last|past|this past|previous|since|dated|as of', date], exclude),
+  rule([oneOf<unknown>(weekday, calendarDate), '[of]', 'last week|last month|last year'], exclude),
+  rule([duration, 'ago'], exclude),
+);
+
+/** the Friday meeting, my 3pm, tomorrow's agenda, notes from Monday */
+const modifierOfNoun = oneOf(
+  rule(['the|my|our|your|their|his', oneOf<unknown>(date, time)], exclude),
+  rule(['a|an', oneOf<unknown>(weekday, time), notBefore('at|@')], exclude),
+  rule([date, optional(dayPart), "'s"], exclude),
+  rule(['about|re|regarding|of|after|except|not', date], exclude),
+);
+
+/** every year, every 2 months, the first Monday of every month, every other Mon and Wed */
+const unsupportedRepeat = oneOf(
+  rule([everyPeriod, optional(rule(['[on]', weekdayList], exclude))], exclude),
+  rule(['every|each', oneOf<unknown>(dayInMonth, monthName, calendarDate), '[of the month|of every month]'], exclude),
+  rule(['every other', weekdayList], exclude),
+  rule(
+    [
+      optional(rule(['every|the|on the', ordinal, 'and|,|&'], exclude)),
+      '[on]',
+      '[the]',
+      dayInMonth,
+      'of|in',
+      EVERY_MONTH,
+    ],
+    exclude,
+  ),
+  rule(['every', ordinal, 'and|,|&', dayInMonth, '[of the month]'], exclude),
+  rule([EVERY_MONTH, '[on]', '[the]', dayInMonth, optional(rule(['and|&', '[the]', dayInMonth], exclude))], exclude),
+);
+
+export const exclusion: Pattern<Meaning> = oneOf(rule([name], exclude), pastDate, modifierOfNoun, unsupportedRepeat);

@@ -1,0 +1,169 @@
+// Dates within a month.
+import { createDayInMonth } from '@/domain/parser/builders';
+import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
+import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
+import { noSpace, notBefore, wordEnd } from '@/domain/parser/guards';
+import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
+import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
+import { DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
+
+const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
+
+const notBeforeTime = notBefore("am|pm|a.m|p.m|:0|:1|:2|:3|:4|:5|oclock|o'clock");
+const notBeforeClock = notBefore(rule([noSpace, ':|.', noSpace, integer(0, 59)], Number));
+
+export const yearOffset = lexicon({ 'this year|the year': 0, 'next year': 1 });
+
+const year = oneOf<MonthExpression>(
+  rule(['[,|of|in]', fullYear], (value) => ({ year: value })),
+  rule(['[,]', "'", noSpace, shortYear], (value) => ({ year: value })),
+  rule(['[,]', 'twenty|two thousand|two thousand and', numberWord], (value) =>
+    value >= 20 ? { year: 2000 + value } : null,
+  ),
+  rule(['[,|of]', yearOffset], (value) => ({ yearOffset: value })),
+);
+
+export const relativeMonth = lexicon<MonthExpression>({
+  'the month|month': {},
+  'this month|the current month': { monthOffset: 0 },
+  'next month|the next month|the following month|the coming month|next mo': { monthOffset: 1 },
+  'the month after next|month after next': { monthOffset: 2 },
+});
+
+const namedMonth = rule(['[this|next]', monthName, optional(year)], (month, inYear): MonthExpression => ({
+  month,
+  ...inYear,
+}));
+const anyMonth = oneOf(relativeMonth, namedMonth);
+
+const dayInDigits = rule([integer(0, 99), notBeforeTime, notBeforeClock], Number);
+const dayNumber = oneOf(dayInDigits, ordinalInDigits);
+const dayInWords = oneOf(ordinalWord, rule([numberWord, notBeforeTime], Number));
+const rangeEnd = optional(rule([RANGE_WORDS, '[the]', dayNumber], Number));
+
+export const nthWeekday = rule(
+  [oneOf(ordinal, lexicon({ 'last|final': LAST })), weekday],
+  (position, day): DayInMonth => ({ ordinal: position, weekday: day }),
+);
+
+export const edgeOfMonth = lexicon<number>({
+  'last day|final day|end': LAST,
+  'first day|start|beginning': 1,
+  middle: 15,
+});
+
+/** Dec 24, December the 24th, Dec 24 2028, Dec 24-26 */
+const monthThenDay = rule(
+  ['[this|next]', monthName, '[the|-|/]', dayNumber, rangeEnd, optional(year)],
+  (month, day, _end, inYear) => createDayInMonth(day, { month, ...inYear }),
+);
+
+/** June third. "Call June first" and "we may one day" are not dates. */
+const monthThenDayInWords = rule(
+  [monthName, '[the]', dayInWords, optional(year)],
+  (month, day, inYear): DateExpression => ({
+    ...createDayInMonth(day, { month, ...inYear }),
+    requires: (context) => day > 2 || isMarkedOrBesidePhrase(context) || endsClause(context) || context.startsLine,
+  }),
+);
+
+/** 24 Dec, the 24th of December, 24-26 Dec. In "room 5 June 9" the day is 9. */
+const dayThenMonth = rule(
+  [
+    '[the]',
+    oneOf(dayNumber, dayInWords),
+    rangeEnd,
+    '[of|day of|-|/]',
+    monthName,
+    notBefore(rule([dayNumber, wordEnd, notBefore('-|to')], Number)),
+    optional(
+      oneOf(
+        year,
+        rule([noSpace, '-|/', fullYear], (value) => ({ year: value })),
+      ),
+    ),
+  ],
+  (day, _end, month, inYear): DateExpression => ({
+    ...createDayInMonth(day, { month, ...inYear }),
+    requires: ({ nextWord }) => month !== 5 || !['be', 'have', 'need', 'not'].includes(nextWord),
+  }),
+);
+
+/** 22nd of next month, second Thursday of May, last day of June, end of the month */
+const dayOfMonth = rule(
+  ['[the|at the]', oneOf<DayInMonth>(ordinal, nthWeekday, edgeOfMonth), '[day]', 'of|in', anyMonth],
+  createDayInMonth,
+);
+
+/** the 22nd next month, next month on the 22nd */
+const dayBesideRelativeMonth = oneOf(
+  rule(['[the]', oneOf<DayInMonth>(ordinal, nthWeekday), relativeMonth], (day, month) =>
+    month.monthOffset === undefined ? null : createDayInMonth(day, month),
+  ),
+  rule([relativeMonth, '[,]', '[on]', '[the]', oneOf<DayInMonth>(ordinalInDigits, nthWeekday)], (month, day) =>
+    month.monthOffset === undefined ? null : createDayInMonth(day, month),
+  ),
+);
+
+/** mid-March, early next month */
+const partOfMonth = rule(
+  [lexicon({ 'mid|mid-': 15, 'early|in early': 1, 'in mid|in mid-': 15 }), anyMonth],
+  createDayInMonth,
+);
+
+function isDayOfMonth(context: Context): boolean {
+  return isNotQuantity(context) || (context.startsLine && context.hasMarker && context.nextWord !== 'floor');
+}
+
+/** the 22nd */
+const dayAlone = oneOf<DateExpression>(
+  rule(['the', ordinalInDigits, rangeEnd], (day) => ({ ...createDayInMonth(day), requires: isDayOfMonth })),
+  rule(['the', ordinalWord], (day) => ({
+    ...createDayInMonth(day),
+    requires: (context) =>
+      isNotQuantity(context) && (day > 3 || isMarkedOrBesidePhrase(context) || isWholeLine(context)),
+  })),
+  rule([ordinalInDigits], (day) => ({
+    ...createDayInMonth(day),
+    requires: (context) =>
+      endsClause(context) &&
+      !DETERMINERS.has(context.previousWord) &&
+      !RANK_WORDS.has(context.previousWord) &&
+      context.nextWord !== 'and' &&
+      (isMarkedOrBesidePhrase(context) || context.endsLine),
+  })),
+);
+
+/** Only with a preposition: "buy a Christmas tree" has no date. */
+const holiday = rule(
+  [
+    lexicon({
+      'christmas|christmas day|xmas|xmas day': createDayInMonth(25, { month: 12 }),
+      'christmas eve|xmas eve': createDayInMonth(24, { month: 12 }),
+      'boxing day': createDayInMonth(26, { month: 12 }),
+      "new year's eve|new years eve|nye": createDayInMonth(31, { month: 12 }),
+      "new year's day|new years day": createDayInMonth(1, { month: 1 }),
+      "valentine's day|valentines day": createDayInMonth(14, { month: 2 }),
+      halloween: createDayInMonth(31, { month: 10 }),
+      thanksgiving: createDayInMonth({ ordinal: 4, weekday: 4 }, { month: 11 }),
+    }),
+  ],
+  (date): DateExpression => ({
+    ...date,
+    requires: (context) => (context.hasMarker && endsClause(context)) || isWholeLine(context),
+  }),
+);
+
+export const calendarDate = oneOf(
+  monthThenDay,
+  monthThenDayInWords,
+  dayThenMonth,
+  dayOfMonth,
+  dayBesideRelativeMonth,
+  partOfMonth,
+  dayAlone,
+  numericDate,
+);
+
+export { holiday };

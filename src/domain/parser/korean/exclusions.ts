@@ -1,0 +1,68 @@
+// Phrases that contain a date word but stay in the title, whole.
+import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
+import { noSpace } from '@/domain/parser/guards';
+import { integer } from '@/domain/parser/numeric';
+import { list, literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
+import { date } from './dates';
+import { duration } from './durations';
+import { calendarDate, dayInMonth } from './months';
+import { EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
+import { time } from './times';
+import { weekday } from './words';
+
+const exclude = (): Meaning => EXCLUDED;
+
+const name = literal(
+  '오늘날|매일 경제|매일 유업|매일 신문|내일 배움 카드|내일로 티켓|내일로 패스|내일로 여행|내일로 예매',
+);
+
+const pastDate = oneOf(
+  rule(['어제|어젯밤|그제|그저께|엊그제'], exclude),
+  rule(
+    [
+      '지난|저번|지지난|작년|재작년|음력',
+      '[주|달|해]',
+      oneOf<unknown>(weekday, calendarDate, dayInMonth, literal('주말')),
+    ],
+    exclude,
+  ),
+  rule([duration, '전'], exclude),
+);
+
+/** 2박 3일, 3일 동안 */
+const lengthOfTime = oneOf(
+  rule([integer(1, 99), '박', integer(1, 99), '일'], exclude),
+  rule([duration, '동안|간'], exclude),
+);
+
+/** 다음 주 화요일의 회의, 12월 24일자 신문, 3시가 */
+const nounWithCaseParticle = rule(
+  [oneOf<unknown>(date, time), noSpace, '의|이|가|을|를|과|와|이랑|랑|보다|처럼|자|치|분|용|인|이라|인데|이면'],
+  exclude,
+);
+
+/** 매년, 2개월마다, 매달 첫째 월요일, 매월 1일과 15일 */
+const unsupportedRepeat = oneOf(
+  rule([everyPeriod, optional(weekdayList)], exclude),
+  rule(
+    [
+      EVERY_MONTH,
+      optional(rule(['첫째|둘째|셋째', '[주]', '[,]'], exclude)),
+      list(
+        dayInMonth,
+        rule([',|과|와|이랑|하고', dayInMonth], (day) => day),
+        4,
+      ),
+    ],
+    exclude,
+  ),
+  rule([dayInMonth, '마다'], exclude),
+);
+
+export const exclusion: Pattern<Meaning> = oneOf(
+  rule([name], exclude),
+  pastDate,
+  lengthOfTime,
+  nounWithCaseParticle,
+  unsupportedRepeat,
+);

@@ -1,0 +1,106 @@
+import { createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
+import { isAfterDay, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
+import type { ClockTime, DayPart, TimeExpression } from '@/domain/parser/expressions';
+import { before, noSpace } from '@/domain/parser/guards';
+import { colonClock, colonTime, digitHour, integer, twoDigitMinute } from '@/domain/parser/numeric';
+import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { offset } from './durations';
+import { nativeNumber, sinoNumber } from './numbers';
+import { createNextWordTest, dayPart } from './words';
+
+const isBeforeMealWord = createNextWordTest(
+  '메뉴|먹|식사|밥|도시락|준비|만들|차리|차려|재료|반찬|값|거리|사기|사주|사 |뭐|굶|배송|반차',
+);
+
+const hourNumber = oneOf<ClockTime>(
+  digitHour,
+  rule([nativeNumber], (hour) => (hour <= 24 ? { hour, minute: 0 } : null)),
+  // Hours up to 12 are said in native numbers. 일시 and 구시 are other words.
+  rule([sinoNumber], (hour) => (hour > 12 && hour <= 24 ? { hour, minute: 0 } : null)),
+  lexicon({ 영: { hour: 0, minute: 0 } }),
+);
+
+const minuteCount = rule([oneOf(integer(0, 59), sinoNumber), '분'], (minute) => (minute < 60 ? minute : null));
+
+const minute = oneOf<number>(
+  minuteCount,
+  lexicon({ 반: 30, 정각: 0 }),
+  rule([minuteCount, '전'], (count) => -count),
+  rule([noSpace, twoDigitMinute], Number),
+);
+
+/** 3시, 3시 반, 다섯 시 십 분, 6시 10분 전 */
+const spokenClock = rule([hourNumber, '시', optional(minute)], (clock, value = 0): ClockTime => ({
+  ...clock,
+  minute: value,
+}));
+
+const anyClock = oneOf(spokenClock, colonClock);
+
+/** "24시 마트" is open all day. */
+function isTimeAndNotOpeningHours(context: Context): boolean {
+  return context.hasMarker || context.endsLine;
+}
+
+const clockTime = rule(['[이따|이따가|정각|약]', optional(dayPart), anyClock], (part, clock): TimeExpression => ({
+  type: 'clock',
+  ...clock,
+  dayPart: part,
+  requires: clock.hour === 24 && !part ? isTimeAndNotOpeningHours : undefined,
+}));
+
+/** 3pm에. Without a particle it is English. */
+const clockWithMeridiem = rule(
+  [oneOf(digitHour, colonClock), lexicon({ am: 'am', pm: 'pm' }), before('에|까지|부터|쯤')],
+  (clock, meridiem): TimeExpression => ({ type: 'clock', ...clock, meridiem }),
+);
+
+const MERIDIEMS: Partial<Record<DayPart, 'am' | 'pm'>> = { morning: 'am', afternoon: 'pm', evening: 'pm' };
+
+/** 3시부터 5시까지, 오후 2~4시. The start is the due time. */
+const timeRange = oneOf(
+  rule([optional(dayPart), anyClock, '부터|~|-', optional(dayPart), anyClock], createRangeStart),
+  rule([optional(dayPart), anyClock, '에서', optional(dayPart), anyClock, '까지|사이'], createRangeStart),
+  rule([optional(dayPart), digitHour, '~|-', optional(dayPart), spokenClock], createRangeStart),
+);
+
+function createRangeStart(
+  startPart: DayPart | undefined,
+  start: ClockTime,
+  endPart: DayPart | undefined,
+  end: ClockTime,
+): TimeExpression {
+  const meridiem = !startPart && endPart ? MERIDIEMS[endPart] : undefined;
+  return { ...getRangeStart(start, { ...end, meridiem }), dayPart: startPart };
+}
+
+/** 아침, 점심 and 저녁 are also meals, and 밤 is also a chestnut. */
+function isDayPartAndNotNoun(part: DayPart, context: Context): boolean {
+  if (context.hasMarker || isWholeLine(context)) return true;
+  if (isAfterDay(context)) return !isBeforeMealWord(context);
+  return context.endsLine && (part === 'afternoon' || part === 'dawn');
+}
+
+const dayPartAlone = rule(['[이따|이따가]', dayPart], (part): TimeExpression => ({
+  type: 'dayPart',
+  dayPart: part,
+  requires: (context) => isDayPartAndNotNoun(part, context),
+}));
+
+const namedTime = lexicon<TimeExpression>({
+  '정오|낮 정오': {
+    ...NOON,
+    requires: (context) => isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine,
+  },
+  '자정|밤 자정': { ...MIDNIGHT, requires: ({ nextWord }) => !nextWord.startsWith('작용') },
+});
+
+export const time = oneOf<TimeExpression>(
+  colonTime,
+  clockTime,
+  clockWithMeridiem,
+  timeRange,
+  namedTime,
+  dayPartAlone,
+  rule([offset], createTimeOffset),
+);

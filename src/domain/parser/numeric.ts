@@ -1,0 +1,98 @@
+// Dates and times in digits, which both languages share.
+import { createDayInMonth } from './builders';
+import { createWordSet, isMarkedOrBesidePhrase, type Context } from './context';
+import type { ClockTime, DateExpression, TimeExpression } from './expressions';
+import { noSpace } from './guards';
+import { digits, lexicon, oneOf, optional, rule, type Pattern } from './pattern';
+
+/** Words before or after a number that make it a label or a quantity. */
+const LABELS = createWordSet(
+  'page|pages|p|pp|chapter|ch|part|step|episode|ep|season|size|score|scored|rated|rate|rating|room|seat|gate|flat|apt|apartment|unit|' +
+    'platform|version|v|section|question|exercise|grade|class|level|ratio|scale|psalm|verse|페이지|버전|비율|축척|점수|사이즈',
+);
+const UNITS = createWordSet(
+  'inch|inches|in|"|cup|cups|tsp|tbsp|teaspoon|tablespoon|lb|lbs|pound|oz|ounce|kg|gallon|pint|litre|liter|mile|mm|cm|dozen|of|off|' +
+    'size|scale|ratio|model|aspect|stars|done|full|split|인치|컵|스푼|큰술|작은술|비율|축척|정도|지점|만큼|크기|쪽|페이지',
+);
+const COMMON_DENOMINATORS = [2, 3, 4, 8];
+
+export function integer(min: number, max: number): Pattern<number> {
+  return digits((text) => (text.length <= 4 && Number(text) >= min && Number(text) <= max ? Number(text) : null));
+}
+
+export function isLabelled({ previousWord, hasMarker }: Context): boolean {
+  return !hasMarker && LABELS.has(previousWord);
+}
+
+function isQuantity(context: Context): boolean {
+  const isUnitNext = UNITS.has(context.nextWord) && !(context.nextWord === 'in' && context.hasMarker);
+  return (isLabelled(context) && !context.nextKind) || (isUnitNext && !context.nextKind);
+}
+
+export const decimal = oneOf(
+  integer(0, 9999),
+  rule([integer(0, 999), noSpace, '.', noSpace, digits(String)], (whole, fraction) => Number(`${whole}.${fraction}`)),
+);
+
+export const fullYear = integer(1900, 2199);
+export const shortYear = digits((text) => (text.length === 2 ? 2000 + Number(text) : null));
+export const twoDigitMinute = digits((text) => (text.length === 2 && Number(text) < 60 ? Number(text) : null));
+
+export const digitHour = digits<ClockTime>((text) => {
+  const hour = Number(text);
+  return text.length <= 2 && hour <= 24
+    ? { hour, minute: 0, meridiem: text.startsWith('0') ? '24h' : undefined }
+    : null;
+});
+
+const dayOrMonth = digits((text) => (text.length <= 2 ? Number(text) : null));
+const separator = lexicon({ '/': '/', '-': '-', '.': '.' });
+
+/** The day is first only when the first number cannot be a month. */
+function createMonthAndDay(first: number, second: number, year?: number): DateExpression {
+  return first > 12
+    ? createDayInMonth(first, { month: second, year })
+    : createDayInMonth(second, { month: first, year });
+}
+
+/** 12/24, 24/12 */
+const monthAndDay = rule([integer(1, 31), noSpace, '/', noSpace, dayOrMonth], (first, second): DateExpression => {
+  const isFraction = first < second && COMMON_DENOMINATORS.includes(second);
+  const isIdiom = first === 24 && second === 7;
+  const requires = (context: Context) => {
+    if (isQuantity(context)) return false;
+    if (isIdiom) return context.hasMarker && context.endsLine;
+    return !isFraction || isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine;
+  };
+  return { ...createMonthAndDay(first, second), requires };
+});
+
+/** 12/24/28, 24.12.2028. With a short year, dots and hyphens are more often a version or a code. */
+const yearLast = oneOf(
+  rule([dayOrMonth, noSpace, '/', dayOrMonth, '/', noSpace, shortYear], createMonthAndDay),
+  rule([dayOrMonth, separator, dayOrMonth, separator, noSpace, fullYear], (first, a, second, b, year) =>
+    a === b ? createMonthAndDay(first, second, year) : null,
+  ),
+);
+
+/** 2028-12-24, 2028. 12. 24 */
+const yearFirst = rule([fullYear, noSpace, separator, dayOrMonth, separator, dayOrMonth], (year, a, month, b, day) =>
+  a === b ? createDayInMonth(day, { month, year }) : null,
+);
+
+export const numericDate = oneOf(monthAndDay, yearLast, yearFirst);
+
+/** 18:45, 18:45:00 */
+export const colonClock = rule(
+  [digitHour, noSpace, ':', noSpace, twoDigitMinute, optional(rule([noSpace, ':', noSpace, twoDigitMinute], Number))],
+  (clock, minute): ClockTime => ({ ...clock, minute }),
+);
+
+/** Standing alone, an odd minute on the 12-hour clock is more often a verse or a ratio: "John 3:16". */
+export const colonTime = rule([colonClock], (clock): TimeExpression => {
+  const isUsual = clock.minute % 5 === 0 || clock.minute === 59 || clock.hour > 12 || clock.meridiem === '24h';
+  const requires = (context: Context) =>
+    isMarkedOrBesidePhrase(context) ||
+    ((isUsual || context.startsLine) && (context.nextWord === 'in' || !isQuantity(context)));
+  return { type: 'clock', ...clock, requires };
+});

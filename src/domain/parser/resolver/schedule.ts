@@ -1,0 +1,86 @@
+// Combines the date, time and repeat of a line, in either language.
+import { addDays, getDateParts, getWeekday, getWeekdayOnOrAfter, type LocalDate } from '@/domain/calendar';
+import type { DateExpression, DayPart, RepeatExpression, TimeExpression } from '@/domain/parser/expressions';
+import type { ParseOptions, ParseResult } from '@/domain/parser/types';
+import { getFirstOccurrence, type Repeat } from '@/domain/repeat';
+import { resolveDate } from './dates';
+import {
+  getDayPartMinutes,
+  getSettledMinutes,
+  guessMinutes,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HALF_DAY,
+  toLocalTime,
+} from './times';
+
+export interface ScheduleExpression {
+  date?: DateExpression;
+  time?: TimeExpression;
+  dayPart?: DayPart;
+  repeat?: RepeatExpression;
+}
+
+type Schedule = Pick<ParseResult, 'date' | 'time' | 'ambiguous' | 'repeat'>;
+
+function resolveRepeat({ repeat }: RepeatExpression, startDate: LocalDate): Repeat {
+  if (repeat.kind === 'sameWeekday') return { kind: 'weekly', weekdays: [getWeekday(startDate)] };
+  if (repeat.kind === 'sameDayOfMonth') return { kind: 'monthlyDay', dayOfMonth: getDateParts(startDate).day };
+  return { ...repeat };
+}
+
+/** `elapsedMinutes` is the part of the due date that has passed, or -1 on a later day. */
+function resolveMinutes(
+  { time, dayPart }: ScheduleExpression,
+  elapsedMinutes: number,
+  options: ParseOptions,
+): { minutes: number; ambiguous: boolean } | null {
+  if (time?.type === 'offset') return { minutes: getMinutesOfDay(options.now) + time.minutes, ambiguous: false };
+  if (time?.type !== 'clock')
+    return dayPart ? { minutes: getDayPartMinutes(dayPart, options), ambiguous: false } : null;
+  const minutes = getSettledMinutes(time, time.dayPart ?? dayPart);
+  return { minutes: minutes ?? guessMinutes(time, elapsedMinutes), ambiguous: minutes === null };
+}
+
+function getMinutesOfDay(now: Date): number {
+  return now.getHours() * 60 + now.getMinutes();
+}
+
+export function resolveSchedule(expression: ScheduleExpression, today: LocalDate, options: ParseOptions): Schedule {
+  const namedDate = expression.date && resolveDate(expression.date, today, options.weekStart);
+  const repeat = expression.repeat ? resolveRepeat(expression.repeat, namedDate ?? today) : null;
+  const startWeekday = expression.repeat?.startWeekday;
+
+  function findDueDate(from: LocalDate): LocalDate {
+    if (startWeekday !== undefined) return getWeekdayOnOrAfter(from, startWeekday);
+    return repeat ? getFirstOccurrence(repeat, from) : from;
+  }
+
+  const date = findDueDate(namedDate ?? today);
+  const elapsedMinutes = date === today ? getMinutesOfDay(options.now) : -1;
+  const time = resolveMinutes(expression, elapsedMinutes, options);
+  if (!time) return { date: namedDate || repeat ? date : null, time: null, ambiguous: false, repeat };
+
+  const { ambiguous } = time;
+  const isFlipped = ambiguous && options.isMeridiemFlipped;
+  const minutes = isFlipped ? (time.minutes + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY : time.minutes;
+  const createSchedule = (dueDate: LocalDate, dueMinutes = minutes) => ({
+    date: dueDate,
+    time: toLocalTime(dueMinutes),
+    ambiguous,
+    repeat,
+  });
+
+  // Midnight on a named day stays on that day.
+  const namesDay = Boolean(namedDate) || (repeat !== null && repeat.kind !== 'daily');
+  if (minutes === MINUTES_PER_DAY && namesDay && expression.time?.type === 'clock')
+    return createSchedule(date, minutes - 1);
+  if (minutes >= MINUTES_PER_DAY)
+    return createSchedule(
+      repeat && repeat.kind !== 'daily' ? date : addDays(date, Math.floor(minutes / MINUTES_PER_DAY)),
+    );
+
+  if (!namedDate) return createSchedule(minutes > elapsedMinutes ? date : findDueDate(addDays(today, 1)));
+  // The guess decides here and not the flip, because a flip never moves a named date.
+  const isBareWeekday = expression.date?.type === 'weekday' && !expression.date.modifier;
+  return createSchedule(isBareWeekday && time.minutes <= elapsedMinutes ? findDueDate(addDays(today, 7)) : date);
+}
