@@ -11,8 +11,9 @@ export function findOccurrence(records: Records, ref: OccurrenceRef): Todo | nul
   let todo = findFirstOccurrence(records, ref.todoId);
   while (todo && isBeforeOccurrence(todo, ref)) {
     const next = records.todos.get(getNextOccurrenceId(todo.id));
-    // An open to-do has a deleted successor after it was unchecked.
-    if (!next || (todo.completedAt === null && isLive(todo)) || isAfterOccurrence(next, ref)) break;
+    if (!next || isAfterOccurrence(next, ref)) break;
+    // Unchecking `todo` withdrew `next`, and completing it again restores `next`.
+    if (!isLive(next) && todo.completedAt === null) break;
     todo = next;
   }
   return todo && isLive(todo) ? todo : null;
