@@ -1,6 +1,5 @@
 import { PRODUCT_IDS } from '@/domain/billing/products';
 import { SYNC_ERROR_CODES } from '@/services/sync/sync-store';
-import appConfig from '../../app.json';
 import packageConfig from '../../package.json';
 import { findAll, listIosFiles, readIosFile } from './files';
 
@@ -38,8 +37,10 @@ it("has package.json's version", () => {
   expect(findAll(xcconfig, /^MARKETING_VERSION = (.+)$/gm)).toEqual([packageConfig.version]);
 });
 
-it('mounts the component that index.js registers', () => {
-  expect(findAll(readIosFile('Hanjul/App/ReactRuntime.swift'), /withModuleName: "(\w+)"/g)).toEqual([appConfig.name]);
+it('mounts the component that main.tsx registers', () => {
+  const [moduleName] = findAll(readIosFile('Hanjul/App/ReactRuntime.swift'), /withModuleName: "(\w+)"/g);
+
+  expect(readIosFile('../src/main.tsx')).toContain(`registerComponent('${moduleName}',`);
 });
 
 it('registers the URL scheme of the links that it creates', () => {
