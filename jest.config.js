@@ -27,8 +27,10 @@ module.exports = {
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
       moduleNameMapper: {
-        '\\.svg$': '<rootDir>/test/support/SvgMock.tsx',
+        '\\.svg$': '<rootDir>/test/support/svg-mock.ts',
         '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
     },
   ],

@@ -1,3 +1,55 @@
-export const en = {};
+export const en = {
+  overdue: 'Overdue',
+  completed: 'Completed',
+  later: 'Later',
+  noDate: 'No date',
+  subtitle: '{{date}} · {{leftCount}} left',
+  upcomingSubtitle: 'Next {{dayCount}} days',
+  dateWithTime: '{{date}} {{time}}',
+  moveToTomorrow: 'Tomorrow',
+  movedToTomorrow: 'Moved to Tomorrow',
+  hasReminder: 'Has a reminder',
+  hasNotes: 'Has notes',
+  subtaskProgress: '{{doneCount}} of {{totalCount}} subtasks done',
+  emptyToday: {
+    title: 'Nothing for today',
+    message: 'Type one line, with a date or a #tag in it.',
+    firstExample: 'call mom at 9',
+    secondExample: 'pay rent every month on the 25th',
+  },
+  allDone: { title: 'All done for today', message: 'Enjoy the rest of your day.' },
+  emptyUpcoming: {
+    title: 'Nothing coming up',
+    message: 'Name a day in your line, and it shows up here.',
+    firstExample: 'dentist next Tue 4:30pm',
+    secondExample: 'renew passport in 3 weeks',
+  },
+};
 
-export const ko: typeof en = {};
+export const ko: typeof en = {
+  overdue: '기한 지남',
+  completed: '완료',
+  later: '나중에',
+  noDate: '날짜 없음',
+  subtitle: '{{date}} · {{leftCount}}개 남음',
+  upcomingSubtitle: '앞으로 {{dayCount}}일',
+  dateWithTime: '{{date}} {{time}}',
+  moveToTomorrow: '내일로',
+  movedToTomorrow: '내일로 옮겼어요',
+  hasReminder: '알림 있음',
+  hasNotes: '메모 있음',
+  subtaskProgress: '하위 할 일 {{totalCount}}개 중 {{doneCount}}개 완료',
+  emptyToday: {
+    title: '오늘 할 일이 없어요',
+    message: '날짜나 #태그를 넣어 한 줄로 적어 보세요.',
+    firstExample: '9시에 엄마한테 전화',
+    secondExample: '매달 25일 월세 내기',
+  },
+  allDone: { title: '오늘 할 일을 다 했어요', message: '남은 하루는 편하게 보내세요.' },
+  emptyUpcoming: {
+    title: '예정된 할 일이 없어요',
+    message: '날짜를 넣어 적으면 여기에 모여요.',
+    firstExample: '다음 주 화요일 오후 4시 치과',
+    secondExample: '3주 뒤 여권 갱신',
+  },
+};

@@ -1,3 +1,57 @@
-export const en = {};
+export const en = {
+  tagCount_one: '{{count}} tag',
+  tagCount_other: '{{count}} tags',
+  openCount: '{{openCount}} open',
+  rowLabel: '{{name}}, {{openCount}} open',
+  empty: {
+    title: 'No tags yet',
+    message: 'Put a #tag in any line to group your to-dos.',
+    example: '#groceries oat milk',
+  },
+  emptyList: { title: 'Nothing here yet', message: 'What you add below gets this tag.' },
+  deletedTag: { title: 'This tag was deleted', message: 'Its to-dos are still in Today and Upcoming.' },
+  edit: 'Edit tag',
+  name: 'Tag name',
+  color: 'Tag colour',
+  delete: 'Delete tag',
+  keptTodos_one: 'Its to-do is kept.',
+  keptTodos_other: 'Its {{count}} to-dos are kept.',
+  deleted: '#{{name}} deleted',
+  mergeNotice: '#{{name}} already exists. Merging moves these to-dos to it.',
+  merge: 'Merge into #{{name}}',
+  merged: 'Merged into #{{name}}',
+  nameError: {
+    empty: 'Type a name for the tag.',
+    tooLong: 'A tag name can have up to {{limit}} characters.',
+    invalidCharacter: 'A tag name can’t have spaces or # in it.',
+  },
+};
 
-export const ko: typeof en = {};
+export const ko: typeof en = {
+  tagCount_one: '태그 {{count}}개',
+  tagCount_other: '태그 {{count}}개',
+  openCount: '{{openCount}}개 남음',
+  rowLabel: '{{name}}, {{openCount}}개 남음',
+  empty: {
+    title: '아직 태그가 없어요',
+    message: '#태그를 넣어 적으면 할 일이 태그별로 모여요.',
+    example: '#장보기 우유',
+  },
+  emptyList: { title: '아직 할 일이 없어요', message: '아래에 적으면 이 태그가 붙어요.' },
+  deletedTag: { title: '삭제된 태그예요', message: '할 일은 오늘과 예정 탭에 그대로 있어요.' },
+  edit: '태그 편집',
+  name: '태그 이름',
+  color: '태그 색상',
+  delete: '태그 삭제',
+  keptTodos_one: '할 일 {{count}}개는 그대로 남아요.',
+  keptTodos_other: '할 일 {{count}}개는 그대로 남아요.',
+  deleted: '#{{name}} 태그를 삭제했어요',
+  mergeNotice: '#{{name}} 태그가 이미 있어요. 합치면 할 일이 그 태그로 옮겨져요.',
+  merge: '#{{name}}에 합치기',
+  merged: '#{{name}}에 합쳤어요',
+  nameError: {
+    empty: '태그 이름을 적어 주세요.',
+    tooLong: '태그 이름은 {{limit}}자까지 쓸 수 있어요.',
+    invalidCharacter: '태그 이름에는 띄어쓰기와 #을 쓸 수 없어요.',
+  },
+};

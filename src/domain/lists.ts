@@ -1,0 +1,96 @@
+import { addDays, type LocalDate } from './calendar';
+import type { Day } from './clock';
+import type { Records, Tag, Todo } from './records';
+import { getTagIndex, getTodoTags, hasTag } from './tags';
+import { compareTodos, partitionTodos } from './todo-order';
+
+export const UPCOMING_DAY_COUNT = 60;
+
+/** The ids of to-dos that were just checked and keep their position among the open ones during the animation. */
+export type PausedIds = ReadonlySet<string>;
+
+export interface TodayList {
+  overdue: Todo[];
+  dueToday: Todo[];
+  completed: Todo[];
+}
+
+export interface UpcomingList {
+  days: { date: LocalDate; todos: Todo[] }[];
+  later: Todo[];
+  noDate: Todo[];
+}
+
+export function getTodayList(todos: Records['todos'], today: Day, pausedIds: PausedIds): TodayList {
+  const isDue = (todo: Todo): boolean => todo.dueDate !== null && todo.dueDate <= today.date;
+  const { open, completed } = selectTodos(todos, pausedIds, (todo) => isDue(todo) && isCurrent(todo, today));
+  return {
+    overdue: open.filter((todo) => todo.dueDate !== today.date),
+    dueToday: open.filter((todo) => todo.dueDate === today.date),
+    completed,
+  };
+}
+
+/** A completed to-do stays in its group, after the open ones. */
+export function getUpcomingList(todos: Records['todos'], today: Day, pausedIds: PausedIds): UpcomingList {
+  const isUpcoming = (todo: Todo): boolean =>
+    todo.dueDate === null ? isCurrent(todo, today) : todo.dueDate > today.date;
+  const { open, completed } = selectTodos(todos, pausedIds, isUpcoming);
+  const lastDate = addDays(today.date, UPCOMING_DAY_COUNT);
+  const todosByDate = new Map<LocalDate, Todo[]>();
+  const later: Todo[] = [];
+  const noDate: Todo[] = [];
+  for (const todo of [...open, ...completed]) {
+    if (todo.dueDate === null) noDate.push(todo);
+    else if (todo.dueDate > lastDate) later.push(todo);
+    else if (todosByDate.has(todo.dueDate)) todosByDate.get(todo.dueDate)?.push(todo);
+    else todosByDate.set(todo.dueDate, [todo]);
+  }
+  const days = [...todosByDate].map(([date, dayTodos]) => ({ date, todos: dayTodos }));
+  return { days: days.sort((a, b) => (a.date < b.date ? -1 : 1)), later, noDate };
+}
+
+export function getTagList(
+  records: Pick<Records, 'todos' | 'tags'>,
+  tag: Tag,
+  pausedIds: PausedIds,
+): { open: Todo[]; completed: Todo[] } {
+  const index = getTagIndex(records.tags);
+  return selectTodos(records.todos, pausedIds, (todo) => hasTag(index, todo, tag));
+}
+
+export function countOpenTodosByTag(records: Pick<Records, 'todos' | 'tags'>): Map<Tag, number> {
+  const index = getTagIndex(records.tags);
+  const counts = new Map(index.tags.map((tag) => [tag, 0]));
+  for (const todo of partitionTodos(records.todos).open) {
+    for (const tag of getTodoTags(index, todo)) counts.set(tag, (counts.get(tag) ?? 0) + 1);
+  }
+  return counts;
+}
+
+export function countOpenTodos(todos: readonly Todo[]): number {
+  return todos.filter((todo) => todo.completedAt === null).length;
+}
+
+/** A completed to-do is current until the end of its due day or of its completion day, whichever is later. */
+function isCurrent({ completedAt, dueDate }: Todo, today: Day): boolean {
+  return completedAt === null || completedAt >= today.startsAt || (dueDate !== null && dueDate >= today.date);
+}
+
+/** Returns the open and paused to-dos in list order, and the other completed ones with the latest first. */
+function selectTodos(
+  todos: Records['todos'],
+  pausedIds: PausedIds,
+  isSelected: (todo: Todo) => boolean,
+): { open: Todo[]; completed: Todo[] } {
+  const partition = partitionTodos(todos);
+  const open = partition.open.filter(isSelected);
+  const checked = partition.completed.filter(isSelected);
+  const paused = checked.filter((todo) => pausedIds.has(todo.id));
+  return {
+    open: paused.length === 0 ? open : [...open, ...paused].sort(compareTodos),
+    completed: checked
+      .filter((todo) => !pausedIds.has(todo.id))
+      .sort((a, b) => Number(b.completedAt) - Number(a.completedAt)),
+  };
+}

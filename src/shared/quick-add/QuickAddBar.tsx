@@ -1,0 +1,120 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
+import type { LineDefaults } from '@/domain/quick-add/chips';
+import { editLine, EMPTY_LINE } from '@/domain/quick-add/line';
+import type { TodoInput } from '@/domain/todos';
+import { useTheme } from '@/shared/theme/theme';
+import { FieldError } from '@/shared/ui/FieldError';
+import { PILL_HIT_SLOP } from '@/shared/ui/Pill';
+import { Chips } from './Chips';
+import { QuickAddField } from './QuickAddField';
+import { TagSuggestions } from './TagSuggestions';
+import { useAddTodo } from './use-add-todo';
+import { useLineInterpreter } from './use-line-interpreter';
+import { useLineValidator } from './use-line-validator';
+
+const HANGUL = /[\u3131-\u318E\uAC00-\uD7A3]/;
+
+export interface QuickAddBarHandle {
+  focusField(): void;
+  replaceText(text: string): void;
+}
+
+interface Props {
+  ref?: Ref<QuickAddBarHandle>;
+  placeholder: string;
+  defaults?: LineDefaults;
+  /** Returns true if the user sees the new to-do on this screen. Otherwise a toast says where it went. */
+  isVisible?: (input: TodoInput) => boolean;
+  onBlur?: () => void;
+}
+
+/** The line's state stays in this component, so a keystroke re-renders no list row. */
+export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => false, onBlur }: Props): ReactElement {
+  const { colors } = useTheme();
+  const interpretLine = useLineInterpreter(defaults);
+  const validateLine = useLineValidator();
+  const addTodo = useAddTodo(isVisible);
+  const field = useRef<TextInputInstance>(null);
+  const [line, setLine] = useState(EMPTY_LINE);
+  // The field is uncontrolled, so new text means a new field.
+  const [replacement, setReplacement] = useState({ count: 0, text: '' });
+  const [cursorIndex, setCursorIndex] = useState(0);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isSubmitRejected, setIsSubmitRejected] = useState(false);
+
+  function changeText(text: string): void {
+    setLine((current) => editLine(current, text));
+    setIsSubmitRejected(false);
+  }
+
+  function replaceText(text: string): void {
+    changeText(text);
+    setCursorIndex(text.length);
+    setReplacement(({ count }) => ({ count: count + 1, text }));
+  }
+
+  function clearField(text: string): void {
+    // After `clear()`, iOS can bring back a Korean syllable that was being composed. A new field has no such state.
+    if (HANGUL.test(text)) return replaceText('');
+    field.current?.clear();
+    changeText('');
+  }
+
+  /** `text` comes from the native field, which can be one keystroke ahead of `line`. */
+  function submitLine(text: string): void {
+    if (text.trim() === '') return field.current?.blur();
+    const { input } = interpretLine(editLine(line, text));
+    if (validateLine(text, input.title) === null) addTodo(input, () => clearField(text));
+    else setIsSubmitRejected(true);
+  }
+
+  useImperativeHandle(ref, () => ({ focusField: () => field.current?.focus(), replaceText }));
+
+  const { input, chips } = interpretLine(line);
+  const hasText = line.text.trim() !== '';
+  // An empty title is normal while the user types, so it is an error only after a submit.
+  const error = isSubmitRejected || input.title !== '' ? validateLine(line.text, input.title) : null;
+  const isActive = isFocused || hasText;
+
+  return (
+    <View style={[styles.bar, { borderTopColor: isActive ? colors.divider : colors.background }]}>
+      {hasText && (
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          style={styles.chips}
+          contentContainerStyle={styles.chipsContent}
+        >
+          <Chips line={line} chips={chips} onChangeLine={setLine} onPressPro={() => submitLine(line.text)} />
+          <TagSuggestions text={line.text} cursorIndex={cursorIndex} onSelect={replaceText} />
+        </ScrollView>
+      )}
+      {error !== null && <FieldError message={error} />}
+      <QuickAddField
+        key={replacement.count}
+        ref={field}
+        state={hasText ? 'filled' : isFocused ? 'empty' : 'idle'}
+        defaultValue={replacement.text}
+        autoFocus={replacement.count > 0}
+        placeholder={placeholder}
+        onChangeText={changeText}
+        onSelectionChange={(event) => setCursorIndex(event.nativeEvent.selection.end)}
+        onSubmitEditing={(event) => submitLine(event.nativeEvent.text)}
+        onPressAdd={() => submitLine(line.text)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 10, borderTopWidth: 1, paddingHorizontal: 16, paddingVertical: 10 },
+  // The chips scroll past three lines, so they never push the field under the keyboard.
+  chips: { flexGrow: 0, maxHeight: 128, marginVertical: -PILL_HIT_SLOP.top },
+  chipsContent: { gap: 8, paddingVertical: PILL_HIT_SLOP.top },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { countDaysBetween, type LocalDate } from '@/domain/calendar';
+import { needsPro } from '@/domain/pro';
+import { addTodo, type TodoInput } from '@/domain/todos';
+import { useCommit } from '@/shared/hooks/use-commit';
+import { useServices, useToday } from '@/shared/hooks/use-services';
+import { useOpenPaywall } from '@/shared/navigation/paywall';
+import { useToasts } from '@/shared/screen/toasts';
+
+/**
+ * Returns a function that saves `input` and then calls `onSaved`. A repeat that needs Pro goes through the Paywall.
+ * A toast says where the to-do went unless `isVisible` says that the screen shows it.
+ */
+export function useAddTodo(isVisible: (input: TodoInput) => boolean): (input: TodoInput, onSaved: () => void) => void {
+  const { store, formatter } = useServices();
+  const { t } = useTranslation('quickAdd');
+  const { hideToast } = useToasts();
+  const today = useToday().date;
+  const commit = useCommit();
+  const openPaywall = useOpenPaywall();
+
+  function describeDestination(date: LocalDate | null): string {
+    if (date === null) return t('addedWithoutDate');
+    const dayCount = countDaysBetween(today, date);
+    const isThisWeek = dayCount > 1 && dayCount < 7;
+    return t('addedTo', {
+      destination: isThisWeek ? formatter.formatDate(date, 'weekday') : formatter.formatRelativeDate(date, today),
+    });
+  }
+
+  return (input, onSaved) => {
+    function saveTodo(savedInput: TodoInput): void {
+      // The previous add's Undo could delete a tag that this to-do uses.
+      hideToast();
+      const undoMessage = isVisible(savedInput) ? undefined : describeDestination(savedInput.date);
+      commit((records, now) => addTodo(records, createUuid(), savedInput, now.instant), undoMessage);
+      onSaved();
+    }
+
+    const { repeat } = input;
+    if (!repeat || !needsPro(store.getState().entitlement, { kind: 'repeat', repeat })) return saveTodo(input);
+    void openPaywall({ canSaveWithoutRepeat: true }).then((outcome) => {
+      if (outcome === 'unlocked') saveTodo(input);
+      if (outcome === 'savedWithoutRepeat') saveTodo({ ...input, repeat: null });
+    });
+  };
+}

@@ -1,0 +1,6 @@
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+
+setUpTests();
+jest.useFakeTimers();
