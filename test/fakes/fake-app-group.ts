@@ -16,6 +16,7 @@ export interface FakeAppGroup extends AppGroup {
   /** The method that rejects. */
   failingMethod: 'writeSnapshot' | 'readQueueEntries' | 'deleteQueueEntries' | null;
   getSnapshot(): WidgetSnapshot | null;
+  deleteSnapshot(): void;
   /** Returns the files of the pending queue in the order in which they were appended. */
   getQueueFiles(): QueueFile[];
   /** Appends a file and posts the hint. A string is written as it is. */
@@ -55,6 +56,10 @@ export function createFakeAppGroup(files = new Map<string, string>()): FakeAppGr
       fileChange.emit();
     },
     getSnapshot: () => JSON.parse(files.get(SNAPSHOT_PATH) ?? 'null'),
+    deleteSnapshot() {
+      files.delete(SNAPSHOT_PATH);
+      fileChange.emit();
+    },
     getQueueFiles: () =>
       [...files]
         .filter(([path]) => path.startsWith(QUEUE_PREFIX))

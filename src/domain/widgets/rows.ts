@@ -16,9 +16,11 @@ type RowSource = Pick<Todo, 'id' | 'title' | 'dueDate' | 'dueTime' | 'completedA
 
 export function createRow(source: RowSource, today: LocalDate, formatter: Formatter): WidgetRow {
   const { dueDate, dueTime, repeat } = source;
+  // A Korean short weekday is one syllable, which is unclear on its own: 일 also means "day" and "work".
+  const weekdayStyle = formatter.locale.language === 'ko' ? 'weekday' : 'shortWeekday';
   const labelDate = (date: LocalDate): WidgetDate => ({
     date,
-    weekdayLabel: formatter.formatDate(date, 'shortWeekday'),
+    weekdayLabel: formatter.formatDate(date, weekdayStyle),
     monthDayLabel: formatter.formatDate(date, 'monthDay'),
   });
   return {

@@ -1,4 +1,4 @@
-// HanjulKit's ContractTests read the same fixtures. `UPDATE_FIXTURES=1 npx jest contract` rewrites TypeScript's.
+// HanjulKit's ContractTests read the same fixtures. docs/widgets.md says how to regenerate them.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ACCENTS, SURFACES } from '@/shared/theme/tokens';
