@@ -12,11 +12,11 @@ const FEATURES = [
   { name: 'icons', icon: 'bedtimeFill', colorIndex: 5 },
 ] as const;
 
-export function FeatureList({ isOwned }: { isOwned: boolean }): ReactElement {
+export function FeatureList({ isOwned, isCompact }: { isOwned: boolean; isCompact: boolean }): ReactElement {
   const { t } = useTranslation('paywall');
   const { colors, accent, getAccent } = useTheme();
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={[styles.list, isCompact && styles.compactList]}>
       {FEATURES.map(({ name, icon, colorIndex }) => (
         <View key={name} role="listitem" accessible style={styles.feature}>
           <View style={[styles.tile, { backgroundColor: getAccent(colorIndex).tint }]}>
@@ -37,6 +37,7 @@ export function FeatureList({ isOwned }: { isOwned: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: 18, paddingLeft: 8 },
+  compactList: { gap: 12 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   tile: { width: 44, height: 44, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsWide } from '@/shared/hooks/use-is-wide';
 import { useStoreSelector } from '@/shared/hooks/use-services';
 import { useClosePaywall } from '@/shared/navigation/paywall';
 import type { StackScreenProps } from '@/shared/navigation/routes';
@@ -25,6 +26,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
   const { colors } = useTheme();
   const { showToast } = useToasts();
   const closePaywall = useClosePaywall();
+  const isWide = useIsWide();
   const scaledHeight = useSafeAreaFrame().height / useWindowDimensions().fontScale;
   const isPro = useStoreSelector((state) => state.entitlement.proUnlocked);
   const [wasProOnOpen] = useState(isPro);
@@ -38,7 +40,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
     closePaywall('unlocked');
   }, [isNewlyUnlocked, showToast, closePaywall, t]);
 
-  const pinsActions = scaledHeight >= MIN_HEIGHT_FOR_PINNED_ACTIONS;
+  const pinsActions = !isWide && scaledHeight >= MIN_HEIGHT_FOR_PINNED_ACTIONS;
   const isCompact = scaledHeight < MIN_HEIGHT_FOR_LARGE_LOGO;
   const actions = (
     <View style={[styles.column, styles.actions]}>
@@ -59,7 +61,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
       <View style={styles.close}>
         <IconButton icon="close" label={t('common:close')} onPress={() => closePaywall('closed')} />
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={!pinsActions && styles.centeredContent}>
         <View style={[styles.column, styles.offer, isCompact && styles.compactOffer]}>
           <View style={styles.header}>
             <AppLogo size={isCompact ? 60 : 84} />
@@ -70,7 +72,7 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
               {t(isAlreadyPro ? 'ownedTagline' : 'tagline')}
             </Text>
           </View>
-          <FeatureList isOwned={isAlreadyPro} />
+          <FeatureList isOwned={isAlreadyPro} isCompact={isCompact} />
         </View>
         {!pinsActions && actions}
       </ScrollView>
@@ -81,12 +83,12 @@ export function PaywallScreen({ route }: StackScreenProps<'Paywall'>): ReactElem
 
 const styles = StyleSheet.create({
   close: { position: 'absolute', zIndex: 1, top: 0, right: SIZE.screenMargin - 2 },
-  content: { flexGrow: 1 },
+  centeredContent: { flexGrow: 1, justifyContent: 'center', gap: 16 },
   column: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: SIZE.screenMargin },
   offer: { gap: 28, paddingTop: 46, paddingBottom: 16 },
-  compactOffer: { gap: 20, paddingTop: 20 },
+  compactOffer: { gap: 18, paddingTop: 14, paddingBottom: 4 },
   header: { alignItems: 'center', gap: 6 },
   title: { marginTop: 12 },
   centered: { textAlign: 'center' },
-  actions: { gap: 10, paddingVertical: 8 },
+  actions: { gap: 10, paddingTop: 8, paddingBottom: 12 },
 });

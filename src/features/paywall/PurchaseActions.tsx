@@ -10,7 +10,7 @@ export function PurchaseActions({ onSaveWithoutRepeat }: { onSaveWithoutRepeat?:
   const { t } = useTranslation(['paywall', 'common']);
   const { billing } = useServices();
   const isPurchasePending = useObservable(billing.isPurchasePending);
-  const product = useQuery({ queryKey: ['proProduct'], queryFn: billing.getProProduct, retry: false });
+  const product = useQuery({ queryKey: ['proProduct'], queryFn: billing.getProProduct });
   const purchase = useMutation({ mutationFn: billing.buyPro, onMutate: (): void => restore.reset() });
   const restore = useMutation({ mutationFn: billing.restorePro, onMutate: (): void => purchase.reset() });
   const isBusy = purchase.isPending || restore.isPending;

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
+import { useServices } from '@/shared/hooks/use-services';
 import { useTheme } from '@/shared/theme/theme';
 import { DividedList } from '@/shared/ui/DividedList';
 import { FieldError } from '@/shared/ui/FieldError';
@@ -10,7 +11,6 @@ import { GroupRow } from '@/shared/ui/GroupRow';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { APP_VERSION } from './app-version';
 import { Explanation } from './Explanation';
 
 const WORKS = [
@@ -33,13 +33,14 @@ const WORKS = [
 export function AboutSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { accent } = useTheme();
+  const { appVersion } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const link = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
 
   return (
     <>
       <Group title={t('about')}>
-        <GroupRow icon="info" title={t('version')} value={APP_VERSION} />
+        <GroupRow icon="info" title={t('version')} value={appVersion} />
         <GroupRow icon="notes" title={t('licences.title')} onPress={() => setIsOpen(true)} />
       </Group>
       <Sheet isOpen={isOpen} title={t('licences.title')} onClose={() => setIsOpen(false)}>

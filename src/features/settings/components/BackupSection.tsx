@@ -19,18 +19,20 @@ export function BackupSection(): ReactElement {
   const safetyCopyInstant = useSyncExternalStore(store.subscribe, backup.getSafetyCopyInstant);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const exporting = useMutation({
+  const exportMutation = useMutation({
     mutationFn: backup.exportBackup,
     onSuccess: (outcome) => outcome === 'shared' && showToast({ message: t('exported') }),
     onError: () => showToast({ message: t('exportFailed') }),
   });
-  const opening = useMutation({
+  const readMutation = useMutation({
     mutationFn: (source: 'file' | 'safetyCopy') => (source === 'file' ? backup.pickBackup() : backup.readSafetyCopy()),
     onSettled: () => setIsSheetOpen(true),
+    // A parsed backup can be large.
+    gcTime: 0,
   });
 
-  const idleState = exporting.isPending || opening.isPending ? 'disabled' : 'enabled';
-  const openingSource = opening.isPending ? opening.variables : null;
+  const idleState = exportMutation.isPending || readMutation.isPending ? 'disabled' : 'enabled';
+  const pendingSource = readMutation.isPending ? readMutation.variables : null;
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
@@ -39,36 +41,41 @@ export function BackupSection(): ReactElement {
         <ActionRow
           icon="upload"
           title={t('export')}
-          state={exporting.isPending ? 'busy' : idleState}
+          state={exportMutation.isPending ? 'busy' : idleState}
           progress={progress}
-          onPress={() => exporting.mutate()}
+          onPress={() => exportMutation.mutate()}
         />
         <ActionRow
           icon="download"
           title={t('import')}
-          state={openingSource === 'file' ? 'busy' : idleState}
+          state={pendingSource === 'file' ? 'busy' : idleState}
           progress={progress}
-          onPress={() => opening.mutate('file')}
+          onPress={() => readMutation.mutate('file')}
         />
         {safetyCopyInstant !== null && (
           <ActionRow
             icon="history"
             title={t('safetyCopy')}
             subtitle={formatDateTime(t, services, safetyCopyInstant)}
-            state={openingSource === 'safetyCopy' ? 'busy' : idleState}
+            state={pendingSource === 'safetyCopy' ? 'busy' : idleState}
             progress={progress}
-            onPress={() => opening.mutate('safetyCopy')}
+            onPress={() => readMutation.mutate('safetyCopy')}
           />
         )}
       </Group>
-      {opening.data && (
-        <ImportSheet key={opening.submittedAt} backup={opening.data} isOpen={isSheetOpen} onClose={closeSheet} />
-      )}
-      {opening.isError && (
-        <BackupProblemSheet
-          problem={opening.error instanceof BackupError ? opening.error.problem : { kind: 'unreadable' }}
+      {readMutation.data && (
+        <ImportSheet
+          key={readMutation.submittedAt}
+          backup={readMutation.data}
           isOpen={isSheetOpen}
-          onChooseFile={() => opening.mutate('file')}
+          onClose={closeSheet}
+        />
+      )}
+      {readMutation.isError && (
+        <BackupProblemSheet
+          problem={readMutation.error instanceof BackupError ? readMutation.error.problem : { kind: 'unreadable' }}
+          isOpen={isSheetOpen}
+          onChooseFile={() => readMutation.mutate('file')}
           onClose={closeSheet}
         />
       )}

@@ -15,7 +15,7 @@ export function BackupSummary({ backup }: { backup: Backup }): ReactElement {
   const { colors } = useTheme();
   const services = useServices();
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors.field }]}>
+    <View accessible role="summary" style={[styles.card, { backgroundColor: colors.field }]}>
       <Text variant="section">{t('choice.savedAt', { dateTime: formatDateTime(t, services, backup.exportedAt) })}</Text>
       <View style={styles.counts}>
         {COUNTED_TYPES.map((type) => {

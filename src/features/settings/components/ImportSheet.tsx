@@ -22,7 +22,7 @@ export function ImportSheet({ backup, isOpen, onClose }: Props): ReactElement {
   const { backup: service } = useServices();
   const { showToast } = useToasts();
   const [step, setStep] = useState<'choice' | 'confirmation'>('choice');
-  const importing = useMutation({
+  const importMutation = useMutation({
     mutationFn: async (mode: 'merge' | 'replace') =>
       mode === 'merge' ? service.mergeBackup(backup) : service.replaceWithBackup(backup),
     onSuccess(outcome) {
@@ -32,18 +32,19 @@ export function ImportSheet({ backup, isOpen, onClose }: Props): ReactElement {
     },
     // The screen behind the sheet shows the failed write and offers to retry it.
     onError: onClose,
+    gcTime: 0,
   });
   // The buttons stay inactive while the sheet closes: a second Replace would overwrite the safety copy.
-  const otherState = importing.isPending || !isOpen ? 'disabled' : 'enabled';
-  const mainState = importing.isPending ? 'busy' : otherState;
+  const otherState = importMutation.isPending || !isOpen ? 'disabled' : 'enabled';
+  const mainState = importMutation.isPending ? 'busy' : otherState;
 
   return (
-    <Sheet isOpen={isOpen} title={t(`${step}.title`)} onClose={() => !importing.isPending && onClose()}>
+    <Sheet isOpen={isOpen} title={t(`${step}.title`)} onClose={() => !importMutation.isPending && onClose()}>
       <BackupSummary backup={backup} />
       <Explanation>{t(`${step}.explanation`)}</Explanation>
       {step === 'choice' ? (
         <>
-          <Button label={t('choice.merge')} state={mainState} onPress={() => importing.mutate('merge')} />
+          <Button label={t('choice.merge')} state={mainState} onPress={() => importMutation.mutate('merge')} />
           <Button
             variant="secondary"
             label={t('choice.replace')}
@@ -53,7 +54,7 @@ export function ImportSheet({ backup, isOpen, onClose }: Props): ReactElement {
         </>
       ) : (
         <>
-          {importing.data === 'copyFailed' ? (
+          {importMutation.data === 'copyFailed' ? (
             <Banner tone="danger" icon="error" message={t('confirmation.copyFailed')} />
           ) : (
             <Banner tone="info" icon="history" message={t('confirmation.safetyCopy')} />
@@ -62,7 +63,14 @@ export function ImportSheet({ backup, isOpen, onClose }: Props): ReactElement {
             variant="destructive"
             label={t('confirmation.replace')}
             state={mainState}
-            onPress={() => importing.mutate('replace')}
+            onPress={() => importMutation.mutate('replace')}
+          />
+          {/* In the position of the button that opened this step, so that a double tap confirms nothing. */}
+          <Button
+            variant="secondary"
+            label={t('confirmation.goBack')}
+            state={otherState}
+            onPress={() => setStep('choice')}
           />
         </>
       )}

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Backup',
-  explanation: 'A backup is one file with all your to-dos, tags and settings.',
+  explanation: 'One file with all your to-dos, tags and settings.',
   export: 'Export a backup',
   import: 'Import a backup',
   safetyCopy: 'Data before the last replace',
@@ -26,6 +26,7 @@ export const en = {
       'Your to-dos, tags and settings become those in the backup. With iCloud sync, the to-dos and tags on your other devices change too.',
     safetyCopy: 'Hanjul first keeps a copy of what you have now. You can restore it under Backup.',
     replace: 'Replace',
+    goBack: 'Go back',
     copyFailed: 'Couldn’t keep a copy of your current data, so nothing was replaced. Your device may be out of space.',
   },
   outcome: {
@@ -34,7 +35,7 @@ export const en = {
     replaced: 'Replaced with the backup',
   },
   problem: {
-    invalidTitle: 'This file isn’t a valid backup',
+    invalidTitle: "This file isn't a valid backup",
     title: 'Couldn’t open this backup',
     unchanged: 'Your to-dos haven’t changed.',
     chooseAnother: 'Choose another file',
@@ -85,6 +86,7 @@ export const ko: typeof en = {
       '할 일, 태그, 설정이 백업의 내용으로 바뀌어요. iCloud 동기화 중이라면 다른 기기의 할 일과 태그도 바뀌어요.',
     safetyCopy: '지금 데이터는 먼저 따로 보관해요. 설정의 백업에서 되돌릴 수 있어요.',
     replace: '덮어쓰기',
+    goBack: '이전으로',
     copyFailed: '지금 데이터를 보관하지 못해서 덮어쓰지 않았어요. 기기의 저장 공간을 확인해 주세요.',
   },
   outcome: {
