@@ -2,11 +2,9 @@
 export function keepFocusOnSubmit(): void {
   function handleKeyDown({ key, target }: KeyboardEvent): void {
     if (key !== 'Enter' || !(target instanceof HTMLInputElement) || target.value === '') return;
-    const restoreFocus = (event: FocusEvent): void => {
-      if (event.relatedTarget === null) target.focus();
-    };
-    target.addEventListener('blur', restoreFocus, { once: true });
-    setTimeout(() => setTimeout(() => target.removeEventListener('blur', restoreFocus)));
+    // The library calls `blur` from a zero-delay timer, so the method is disabled until after that timer.
+    target.blur = () => undefined;
+    setTimeout(() => setTimeout(() => Reflect.deleteProperty(target, 'blur')));
   }
   document.addEventListener('keydown', handleKeyDown, { capture: true });
 }

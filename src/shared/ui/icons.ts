@@ -47,7 +47,7 @@ import uploadIcon from '../../../assets/icons/upload.svg';
 import wbTwilightIcon from '../../../assets/icons/wb_twilight.svg';
 import widgetsFillIcon from '../../../assets/icons/widgets-fill.svg';
 
-/** Material Symbols Rounded, weight 500. */
+/** Material Symbols Rounded: weight 500, and 700 for the glyphs that are drawn small. */
 export const ICONS = {
   add: addIcon,
   arrowBackIosNew: arrowBackIosNewIcon,
