@@ -1,18 +1,18 @@
 // Builds the expressions that both languages need.
 import { createWeekdayRepeat, MAX_REPEAT_INTERVAL } from '@/domain/repeat';
-import type {
-  ClockTime,
-  DateExpression,
-  DayInMonth,
-  Duration,
-  MonthExpression,
-  RepeatExpression,
-  TimeExpression,
+import {
+  LAST,
+  MINUTES_PER_DAY,
+  type ClockTime,
+  type DateExpression,
+  type DayInMonth,
+  type Duration,
+  type MonthExpression,
+  type RepeatExpression,
+  type TimeExpression,
 } from './expressions';
-import { LAST } from './expressions';
 
-const MINUTES_PER_DAY = 24 * 60;
-const DAYS_PER_HALF_MONTH = 15;
+const DAYS_PER_MONTH = 30;
 
 export const NOON: TimeExpression = { type: 'clock', hour: 12, minute: 0, meridiem: 'pm' };
 export const MIDNIGHT: TimeExpression = { type: 'clock', hour: 24, minute: 0 };
@@ -51,7 +51,7 @@ export function sumDurations(durations: readonly Duration[]): Duration {
 export function createDateOffset(duration: Duration, from?: DateExpression): DateExpression | null {
   const { months = 0, days = 0, businessDays = 0, minutes } = duration;
   if (minutes || !Number.isInteger(businessDays)) return null;
-  const dayCount = Math.ceil(days + (months % 1) * 2 * DAYS_PER_HALF_MONTH);
+  const dayCount = Math.ceil(days + (months % 1) * DAYS_PER_MONTH);
   return { type: 'offset', months: Math.trunc(months), days: dayCount, businessDays, from, dayPart: from?.dayPart };
 }
 
@@ -83,7 +83,8 @@ export function repeatOnDayInMonth(day: DayInMonth): RepeatExpression | null {
   if (typeof day !== 'number') {
     return day.ordinal === LAST ? { repeat: { kind: 'monthlyLastWeekday', weekdays: [day.weekday] } } : null;
   }
-  return day <= 31 ? { repeat: { kind: 'monthlyDay', dayOfMonth: day === LAST ? 31 : day } } : null;
+  const dayOfMonth = day === LAST ? 31 : day;
+  return dayOfMonth >= 1 && dayOfMonth <= 31 ? { repeat: { kind: 'monthlyDay', dayOfMonth } } : null;
 }
 
 /** Returns null for a period that no repeat can hold, such as 2 months, or 2 weeks on several weekdays. */

@@ -39,6 +39,18 @@ export function isAfterDay({ previousKind }: Context): boolean {
   return previousKind === 'date' || previousKind === 'repeat';
 }
 
+export function isBeforeTime({ nextKind }: Context): boolean {
+  return nextKind === 'time';
+}
+
+export function addCondition<Expression extends { requires?: Condition }>(
+  expression: Expression,
+  condition: Condition,
+): Expression {
+  const { requires } = expression;
+  return { ...expression, requires: requires ? (context) => requires(context) && condition(context) : condition };
+}
+
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split('|'));
 }

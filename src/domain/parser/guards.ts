@@ -1,6 +1,7 @@
 import { literal, type Guard, type Pattern } from './pattern';
 
-const MAX_WORD_DISTANCE = 10;
+/** A `distance` that reaches back to the verb of a clause. */
+export const CLAUSE_LENGTH = 10;
 
 export const noSpace: Guard = (tokens, index) => tokens[index]?.hasSpaceBefore === false;
 
@@ -11,21 +12,25 @@ export const wordEnd: Guard = (tokens, index) => {
   return !token || token.hasSpaceBefore || token.type === 'symbol';
 };
 
-export function not(guard: Guard): Guard {
-  return (tokens, index) => !guard(tokens, index);
-}
-
 export function before(next: string | Pattern<unknown>): Guard {
   const pattern = typeof next === 'string' ? literal(next) : next;
   return (tokens, index) => pattern.match(tokens, index).length > 0;
 }
 
-export function notBefore(next: string | Pattern<unknown>): Guard {
-  return not(before(next));
+/** Holds if one of `words` is among the last `distance` tokens. */
+export function after(words: string, distance = 1): Guard {
+  const wordSet = new Set(words.split('|'));
+  return (tokens, index) => tokens.slice(Math.max(0, index - distance), index).some(({ text }) => wordSet.has(text));
 }
 
-/** Fails if one of `words` is among the last `distance` tokens. */
-export function notAfter(words: string, distance = MAX_WORD_DISTANCE): Guard {
-  const wordSet = new Set(words.split('|'));
-  return (tokens, index) => !tokens.slice(Math.max(0, index - distance), index).some(({ text }) => wordSet.has(text));
+function negate(guard: Guard): Guard {
+  return (tokens, index) => !guard(tokens, index);
+}
+
+export function notBefore(next: string | Pattern<unknown>): Guard {
+  return negate(before(next));
+}
+
+export function notAfter(words: string, distance = 1): Guard {
+  return negate(after(words, distance));
 }

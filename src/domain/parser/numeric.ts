@@ -2,7 +2,7 @@
 import { createDayInMonth } from './builders';
 import { createWordSet, isMarkedOrBesidePhrase, type Context } from './context';
 import type { ClockTime, DateExpression, TimeExpression } from './expressions';
-import { noSpace } from './guards';
+import { before, noSpace } from './guards';
 import { digits, lexicon, oneOf, optional, rule, type Pattern } from './pattern';
 
 /** Words before or after a number that make it a label or a quantity. */
@@ -11,7 +11,7 @@ const LABELS = createWordSet(
     'platform|version|v|section|question|exercise|grade|class|level|ratio|scale|psalm|verse|페이지|버전|비율|축척|점수|사이즈',
 );
 const UNITS = createWordSet(
-  'inch|inches|in|"|cup|cups|tsp|tbsp|teaspoon|tablespoon|lb|lbs|pound|oz|ounce|kg|gallon|pint|litre|liter|mile|mm|cm|dozen|of|off|' +
+  'inch|inches|"|cup|cups|tsp|tbsp|teaspoon|tablespoon|lb|lbs|pound|oz|ounce|kg|gallon|pint|litre|liter|mile|mm|cm|dozen|of|off|' +
     'size|scale|ratio|model|aspect|stars|done|full|split|인치|컵|스푼|큰술|작은술|비율|축척|정도|지점|만큼|크기|쪽|페이지',
 );
 const COMMON_DENOMINATORS = [2, 3, 4, 8];
@@ -25,8 +25,11 @@ export function isLabelled({ previousWord, hasMarker }: Context): boolean {
 }
 
 function isQuantity(context: Context): boolean {
-  const isUnitNext = UNITS.has(context.nextWord) && !(context.nextWord === 'in' && context.hasMarker);
-  return (isLabelled(context) && !context.nextKind) || (isUnitNext && !context.nextKind);
+  return !context.nextKind && (isLabelled(context) || UNITS.has(context.nextWord));
+}
+
+function isBeforeEnglishNoun({ nextWord }: Context): boolean {
+  return /^[a-z]/.test(nextWord) && nextWord !== 'with' && nextWord !== 'at';
 }
 
 export const decimal = oneOf(
@@ -62,7 +65,7 @@ const monthAndDay = rule([integer(1, 31), noSpace, '/', noSpace, dayOrMonth], (f
   const requires = (context: Context) => {
     if (isQuantity(context)) return false;
     if (isIdiom) return context.hasMarker && context.endsLine;
-    return !isFraction || isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine;
+    return !isFraction || isMarkedOrBesidePhrase(context) || context.startsLine || !isBeforeEnglishNoun(context);
   };
   return { ...createMonthAndDay(first, second), requires };
 });
@@ -75,24 +78,26 @@ const yearLast = oneOf(
   ),
 );
 
-/** 2028-12-24, 2028. 12. 24 */
-const yearFirst = rule([fullYear, noSpace, separator, dayOrMonth, separator, dayOrMonth], (year, a, month, b, day) =>
-  a === b ? createDayInMonth(day, { month, year }) : null,
-);
-
-export const numericDate = oneOf(monthAndDay, yearLast, yearFirst);
-
 /** 18:45, 18:45:00 */
 export const colonClock = rule(
   [digitHour, noSpace, ':', noSpace, twoDigitMinute, optional(rule([noSpace, ':', noSpace, twoDigitMinute], Number))],
   (clock, minute): ClockTime => ({ ...clock, minute }),
 );
 
+const isoTimeSeparator = rule([noSpace, 't', before(colonClock)], () => true);
+
+/** 2028-12-24, 2028. 12. 24, and the date in 2028-12-24T18:45 */
+const yearFirst = rule(
+  [fullYear, noSpace, separator, dayOrMonth, separator, dayOrMonth, optional(isoTimeSeparator)],
+  (year, a, month, b, day) => (a === b ? createDayInMonth(day, { month, year }) : null),
+);
+
+export const numericDate = oneOf(monthAndDay, yearLast, yearFirst);
+
 /** Standing alone, an odd minute on the 12-hour clock is more often a verse or a ratio: "John 3:16". */
 export const colonTime = rule([colonClock], (clock): TimeExpression => {
   const isUsual = clock.minute % 5 === 0 || clock.minute === 59 || clock.hour > 12 || clock.meridiem === '24h';
   const requires = (context: Context) =>
-    isMarkedOrBesidePhrase(context) ||
-    ((isUsual || context.startsLine) && (context.nextWord === 'in' || !isQuantity(context)));
+    isMarkedOrBesidePhrase(context) || ((isUsual || context.startsLine) && !isQuantity(context));
   return { type: 'clock', ...clock, requires };
 });

@@ -41,6 +41,11 @@ function endsWord(tokens: readonly Token[], endIndex: number): boolean {
   return !continuesWord(last, next, beyond?.hasSpaceBefore ? undefined : beyond);
 }
 
+/** A date that needs support from its context ("일", "2.5") is more likely the rest of an ordinary word. */
+function isJoinable({ kind, expression }: Phrase): boolean {
+  return kind === 'time' || !expression?.requires;
+}
+
 /** Returns the longest phrase at `index` that ends a word, or that reaches a word's end through further phrases. */
 function readPhrases(grammar: Pattern<Meaning>, tokens: readonly Token[], index: number, maxCount: number): Phrase[] {
   const matches = grammar.match(tokens, index);
@@ -58,7 +63,7 @@ function readPhrases(grammar: Pattern<Meaning>, tokens: readonly Token[], index:
     if (endsWord(tokens, end)) return [phrase];
     const canJoin = maxCount > 1 && (tokens[end - 1]?.type !== 'number' || tokens[end]?.text === '@');
     const joinedPhrases = canJoin ? readPhrases(grammar, tokens, end, maxCount - 1) : [];
-    if (joinedPhrases.length > 0) return [phrase, ...joinedPhrases];
+    if (joinedPhrases.length > 0 && joinedPhrases.every(isJoinable)) return [phrase, ...joinedPhrases];
     failedEnd = end;
   }
   return [];

@@ -1,5 +1,5 @@
 import { createDateOffset, createDayInMonth, createDayOffset, scaleDuration } from '@/domain/parser/builders';
-import { isWholeLine, type Context } from '@/domain/parser/context';
+import { createWordSet, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression } from '@/domain/parser/expressions';
 import { before, noSpace, notBefore } from '@/domain/parser/guards';
 import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
@@ -22,18 +22,19 @@ const END_OF_DAY = 'eod|cob|end of day|end of the day|the end of the day|close o
 export const relativeDay = oneOf<DateExpression>(
   lexicon({
     'today|tdy|2day|todya|later today': createDayOffset(0),
-    'tonight|tonite|2nite|tonigth|later tonight': { ...createDayOffset(0), dayPart: 'night' },
-    'tomorrow|tmr|tmrw|tmw|tmoro|tomo|tomoz|2moro|2morrow|tommorow|tomorow|tommorrow|tomorrw|tomorro|tomrrow':
+    'tonight|tonite|2nite|tonigth|later tonight|late tonight': { ...createDayOffset(0), dayPart: 'night' },
+    'tomorrow|tmr|tmrw|tmw|tmoro|tomo|tomoz|2moro|2morrow|tommorow|tomorow|tommorrow|tomorrw|tomorro|tomrrow|early tomorrow':
       createDayOffset(1),
   }),
   rule(['[the]', 'day after', 'tomorrow|tmr|tmrw|tommorow|tomorow|tommorrow|next'], () => createDayOffset(2)),
-  rule(['this|later this', dayPart], (part) => ({ ...createDayOffset(0), dayPart: part })),
+  rule(['this|later this|early this|late this', dayPart], (part) => ({ ...createDayOffset(0), dayPart: part })),
 );
 
 function isWeekdayAndNotWord(context: Context): boolean {
-  const { hasMarker, endsLine, previousKind, nextKind, previousWord } = context;
-  if (previousKind === 'time' || nextKind === 'time') return true;
-  return hasMarker ? endsClause(context) || context.startsLine : endsLine && !DETERMINERS.has(previousWord);
+  const { hasMarker, startsLine, endsLine, previousKind, nextKind, previousWord } = context;
+  if (hasMarker) return startsLine || endsClause(context) || previousKind !== undefined;
+  if (DETERMINERS.has(previousWord)) return false;
+  return endsLine || previousKind === 'time' || nextKind === 'time' || (startsLine && context.isBeforePunctuation);
 }
 
 /** Thursday, this Thu, next Thursday */
@@ -116,7 +117,8 @@ const namedPeriod = oneOf<DateExpression>(
     createDayInMonth(LAST, { month: 12, yearOffset: year }),
   ),
   lexicon({
-    eow: { type: 'endOfWeek', weekOffset: 0 },
+    'eow|later this week|by this week|within this week|within the week': { type: 'endOfWeek', weekOffset: 0 },
+    'by this month|within this month|within the month': createDayInMonth(LAST),
     'next month|nxt month': createDayInMonth(1, { monthOffset: 1 }),
     'the month after next|month after next': createDayInMonth(1, { monthOffset: 2 }),
     'eom|month end|month-end': { ...createDayInMonth(LAST), requires: endsClause },
@@ -130,30 +132,22 @@ const namedPeriod = oneOf<DateExpression>(
   }),
 );
 
+const ORDERED_NOUNS = createWordSet('floor|grade|birthday|anniversary|draft|street|avenue|period|round|shift|cup|inch');
+
+/** In "Friday 3rd floor" the number is not the day. */
+function isNotOrdinalOfNoun({ nextWord }: Context): boolean {
+  return !ORDERED_NOUNS.has(nextWord);
+}
+
 /** Fri, Jan 22; Friday the 22nd; Jan 22 (Fri); tomorrow, Jan 12. The date decides. */
 const dateWithWeekday = oneOf<DateExpression>(
   rule([oneOf(namedWeekday, relativeDay), '[,]', calendarDate], (_day, date) => ({
     ...date,
-    requires: date.type === 'dayInMonth' && date.month ? undefined : date.requires && isNotOrdinalOfNoun,
+    requires: isNotOrdinalOfNoun,
   })),
   rule([oneOf(calendarDate, relativeDay), '[,]', weekday], (date) => ({ ...date, requires: undefined })),
   rule([oneOf(calendarDate, relativeDay), '(', weekday, ')'], (date) => ({ ...date, requires: undefined })),
 );
-
-function isNotOrdinalOfNoun({ nextWord }: Context): boolean {
-  return ![
-    'floor',
-    'grade',
-    'birthday',
-    'anniversary',
-    'draft',
-    'street',
-    'avenue',
-    'period',
-    'round',
-    'shift',
-  ].includes(nextWord);
-}
 
 const singleDay = oneOf(
   relativeDay,
@@ -183,8 +177,8 @@ const dayOffset = oneOf(
 );
 
 /** Jan 20 to Jan 25, Mon-Wed. The start is the due date. */
-const dateRange = oneOf(
-  rule([notRescheduling, '[from]', anchorDay, RANGE_WORDS, anchorDay], (start) => start),
+export const dateRange = oneOf(
+  rule([notRescheduling, anchorDay, RANGE_WORDS, anchorDay], (start) => start),
   rule(['between', anchorDay, 'and', anchorDay], (start) => start),
 );
 
@@ -199,4 +193,4 @@ const partOfDay = oneOf<DateExpression>(
   rule(['[in]', '[the]', dayPart, 'of', anchorDay], (part, date) => ({ ...date, dayPart: part })),
 );
 
-export const date = oneOf(singleDay, dayOffset, dateRange, partOfDay);
+export const date = oneOf(singleDay, dayOffset, partOfDay);

@@ -1,11 +1,12 @@
 import { scaleDuration, sumDurations } from '@/domain/parser/builders';
 import type { Duration } from '@/domain/parser/expressions';
-import { noSpace, notAfter, notBefore } from '@/domain/parser/guards';
+import { CLAUSE_LENGTH, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { decimal, integer, twoDigitMinute } from '@/domain/parser/numeric';
 import { lexicon, list, oneOf, rule } from '@/domain/parser/pattern';
 import { numberWord } from './numbers';
 
 export const unit = lexicon<Duration>({
+  'seconds|secs': { minutes: 1 / 60 },
   'minute|minutes|min|mins': { minutes: 1 },
   'hour|hours|hr|hrs': { minutes: 60 },
   'day|days': { days: 1 },
@@ -37,14 +38,16 @@ const amount = oneOf(
     'a quarter of an|quarter of an|a quarter|quarter|1/4': 0.25,
     'three quarters of an|three-quarters of an|3/4|3/4 of an': 0.75,
   }),
+  rule([count, '-|~|to|or', count], (least, most) => (least < most ? least : null)),
   rule([count, 'and a half|and half|1/2|½'], (whole) => whole + 0.5),
 );
 
 const amountAndUnit = oneOf(
   rule([amount, '[more]', unit], (factor, duration) => scaleDuration(duration, factor)),
   rule([amount, unit, 'and a half'], (factor, duration) => scaleDuration(duration, factor + 0.5)),
-  rule([notAfter('print|model|render|draw|watch|see|scan|view'), decimal, unitLetter], (factor, duration) =>
-    scaleDuration(duration, factor),
+  rule(
+    [notAfter('print|model|render|draw|watch|see|scan|view', CLAUSE_LENGTH), decimal, unitLetter],
+    (factor, duration) => scaleDuration(duration, factor),
   ),
   rule([integer(1, 24), 'h|hr', noSpace, twoDigitMinute], (hours, minutes) => ({ minutes: hours * 60 + minutes })),
 );
@@ -61,19 +64,22 @@ export const duration = rule(
   sumDurations,
 );
 
-const notBeforePluralNoun = notBefore(
-  'blocks|intervals|increments|chunks|slots|sessions|bursts|sprints|segments|steps|shifts',
+// In "hand in 2 weeks notice" and "fit in 20 minutes of yoga" the duration is not an offset.
+const notAfterPhrasalVerb = notAfter('put|fit|squeeze|hand|get|pack');
+const notBeforeNoun = notBefore(
+  'blocks|intervals|increments|chunks|slots|sessions|bursts|sprints|segments|steps|shifts|of|notice|spa|bag|pack|planner|trial',
 );
 
 /** in 4 days, in 2 weeks' time, 10 minutes from now, 4 days later */
 export const offset = oneOf(
   rule(
     [
+      notAfterPhrasalVerb,
       'in|within|after|in the next|within the next',
       '[about|around|roughly|approx|approximately|exactly|like|just|another|~]',
       duration,
       "[time|'s time|' time|from now|or so]",
-      notBeforePluralNoun,
+      notBeforeNoun,
     ],
     (value) => value,
   ),

@@ -1,16 +1,19 @@
 // Phrases that contain a date word but stay in the title, whole.
 import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
 import { notBefore } from '@/domain/parser/guards';
-import { literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
+import { integer } from '@/domain/parser/numeric';
+import { literal, oneOf, optional, rule, type Guard, type Pattern } from '@/domain/parser/pattern';
 import { date } from './dates';
 import { duration } from './durations';
 import { calendarDate } from './months';
 import { ordinal } from './numbers';
 import { dayInMonth, EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
 import { time } from './times';
-import { dayPart, monthName, weekday } from './words';
+import { dayPart, homonymWeekday, monthName, weekday } from './words';
 
 const exclude = (): Meaning => EXCLUDED;
+
+const beforeNoun: Guard = (tokens, index) => tokens[index]?.type === 'word' && tokens[index].text !== 'at';
 
 const name = literal(
   'black friday|good friday|cyber monday|easter sunday|easter monday|palm sunday|ash wednesday|shrove tuesday|super tuesday|' +
@@ -33,8 +36,8 @@ const pastDate = oneOf(
 
 /** the Friday meeting, my 3pm, tomorrow's agenda, notes from Monday */
 const modifierOfNoun = oneOf(
-  rule(['the|my|our|your|their|his', oneOf<unknown>(date, time)], exclude),
-  rule(['a|an', oneOf<unknown>(weekday, time), notBefore('at|@')], exclude),
+  rule(['the|my|our|your|their|his', notBefore(homonymWeekday), oneOf<unknown>(date, time)], exclude),
+  rule(['a|an', oneOf<unknown>(weekday, time), beforeNoun], exclude),
   rule([date, optional(dayPart), "'s"], exclude),
   rule(['about|re|regarding|of|after|except|not', date], exclude),
 );
@@ -44,6 +47,9 @@ const unsupportedRepeat = oneOf(
   rule([everyPeriod, optional(rule(['[on]', weekdayList], exclude))], exclude),
   rule(['every|each', oneOf<unknown>(dayInMonth, monthName, calendarDate), '[of the month|of every month]'], exclude),
   rule(['every other', weekdayList], exclude),
+  rule(['every|each', dayPart, 'and|&', dayPart], exclude),
+  rule(['twice|times', 'daily|weekly|monthly|every day|every week|every month'], exclude),
+  rule([integer(2, 9), 'x', 'daily|weekly|monthly'], exclude),
   rule(
     [
       optional(rule(['every|the|on the', ordinal, 'and|,|&'], exclude)),

@@ -1,46 +1,70 @@
 // Adds the prepositions, which leave the title with their phrase.
-import { isBesidePhrase } from '@/domain/parser/context';
-import type { Meaning } from '@/domain/parser/expressions';
+import { addCondition, isBesidePhrase, type Context } from '@/domain/parser/context';
+import type { DateExpression, Meaning } from '@/domain/parser/expressions';
+import { after, notBefore } from '@/domain/parser/guards';
 import { lexicon, literal, oneOf, optional, rule } from '@/domain/parser/pattern';
-import { date } from './dates';
+import { date, dateRange, relativeDay } from './dates';
 import { exclusion } from './exclusions';
 import { repeat } from './repeats';
 import { time } from './times';
+import { endsClause } from './words';
 
-const datePreposition = lexicon({
-  'on|by|before|due|due on|due by|due:|due before|no later than|on or before|sometime|some time|sometime on|around|@':
-    'on',
-  'starting|starting on|starting from|beginning|beginning on|effective': 'on',
-  'for|to|due for': 'for',
+/** A `general` preposition comes before any noun, so it does not show that an ambiguous word is a date or time. */
+type Preposition = 'temporal' | 'general' | 'until' | 'from';
+
+const datePreposition = lexicon<Preposition>({
+  'on|by|before|due|due on|due by|due:|due before|due for|no later than|on or before|around|@': 'temporal',
+  'sometime|some time|sometime on|starting|starting on|starting from|beginning|beginning on|effective': 'temporal',
+  'for|to': 'general',
   'until|till|til|through': 'until',
   from: 'from',
 });
 
-const timePreposition = literal(
-  'at|@|by|for|to|from|before|after|until|till|til|around|about|at around|at about|by around|at exactly|approx|~|' +
-    'due|due at|due by|starting|starting at|no later than',
+/** In "who to talk to tomorrow" and "put the heating on tonight" the preposition belongs to the verb. */
+const particleOfVerb = oneOf(
+  rule([after('talk|speak|listen|reply|write'), 'to', date], () => true),
+  rule([after('put|turn|switch|try|work|log', 4), 'on', relativeDay], () => true),
 );
 
-const datePhrase = rule([optional(datePreposition), date], (preposition, expression): Meaning => {
-  // "Notes from Monday" looks back, whereas "every day from Monday" names a start.
-  const looksBack = preposition === 'from' && expression.type !== 'offset' && expression.type !== 'week';
-  return {
-    kind: 'date',
-    expression: looksBack ? { ...expression, requires: isBesidePhrase } : expression,
-    // "For" and "to" come before any noun, so they do not show that an ambiguous word is a date.
-    hasMarker: preposition !== undefined && preposition !== 'for',
-    isEndDate: preposition === 'until',
-  };
+const timePreposition = lexicon<Preposition>({
+  'at|@|by|before|after|until|till|til|around|at around|at about|by around|at exactly|approx|~': 'temporal',
+  'due|due at|due by|starting|starting at|no later than': 'temporal',
+  'for|to|from|about': 'general',
 });
 
-const timePhrase = rule([optional(timePreposition), time], (hasMarker, expression): Meaning => ({
+/** In "cake for Friday lunch" the preposition belongs to the noun. */
+function isObjectOfPreposition(context: Context): boolean {
+  return context.startsLine || endsClause(context);
+}
+
+function qualifyDate(preposition: Preposition | undefined, expression: DateExpression): DateExpression {
+  if (preposition === 'general') return addCondition(expression, isObjectOfPreposition);
+  // "Notes from Monday" looks back, whereas "every day from Monday" names a start.
+  const couldBePast = expression.type === 'weekday' ? !expression.modifier : expression.type === 'dayInMonth';
+  return preposition === 'from' && couldBePast ? addCondition(expression, isBesidePhrase) : expression;
+}
+
+const datePhrase = oneOf<Meaning>(
+  rule(['[from|on]', dateRange], (expression) => ({ kind: 'date', expression })),
+  rule([notBefore(particleOfVerb), optional(datePreposition), date], (preposition, expression) => ({
+    kind: 'date',
+    expression: qualifyDate(preposition, expression),
+    hasMarker: preposition !== undefined && preposition !== 'general',
+    isEndDate: preposition === 'until',
+  })),
+);
+
+const timePhrase = rule([optional(timePreposition), time], (preposition, expression): Meaning => ({
   kind: 'time',
-  expression,
-  hasMarker,
+  expression:
+    preposition === 'general'
+      ? addCondition(expression, (context) => isObjectOfPreposition(context) || isBesidePhrase(context))
+      : expression,
+  hasMarker: preposition === 'temporal',
 }));
 
 const repeatPhrase = rule(
-  [optional(literal('on|due|due on|repeat|repeats|repeating')), repeat],
+  [optional(literal('on|by|due|due on|repeat|repeats|repeating')), repeat],
   (hasMarker, expression): Meaning => ({ kind: 'repeat', expression, hasMarker }),
 );
 

@@ -8,9 +8,10 @@ import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
 import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
 import { DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
 
+const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show|ask');
 const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
 
-const notBeforeTime = notBefore("am|pm|a.m|p.m|:0|:1|:2|:3|:4|:5|oclock|o'clock");
+const notBeforeTime = notBefore("am|pm|a.m|p.m|oclock|o'clock");
 const notBeforeClock = notBefore(rule([noSpace, ':|.', noSpace, integer(0, 59)], Number));
 
 export const yearOffset = lexicon({ 'this year|the year': 0, 'next year': 1 });
@@ -40,6 +41,7 @@ const anyMonth = oneOf(relativeMonth, namedMonth);
 const dayInDigits = rule([integer(0, 99), notBeforeTime, notBeforeClock], Number);
 const dayNumber = oneOf(dayInDigits, ordinalInDigits);
 const dayInWords = oneOf(ordinalWord, rule([numberWord, notBeforeTime], Number));
+const notBeforeCountedNoun = notBefore('thing|aid|times|dollars|pounds|euros|bucks|quid|more|%');
 const rangeEnd = optional(rule([RANGE_WORDS, '[the]', dayNumber], Number));
 
 export const nthWeekday = rule(
@@ -53,18 +55,29 @@ export const edgeOfMonth = lexicon<number>({
   middle: 15,
 });
 
+/** In "lend May 5 books" the month is a person. */
+function isMonthAndNotPerson(context: Context): boolean {
+  return context.hasMarker || !VERBS_OF_GIVING.has(context.previousWord) || endsClause(context);
+}
+
 /** Dec 24, December the 24th, Dec 24 2028, Dec 24-26 */
 const monthThenDay = rule(
-  ['[this|next]', monthName, '[the|-|/]', dayNumber, rangeEnd, optional(year)],
-  (month, day, _end, inYear) => createDayInMonth(day, { month, ...inYear }),
+  ['[this|next]', monthName, '[the|-|/]', dayNumber, notBeforeCountedNoun, rangeEnd, optional(year)],
+  (month, day, _end, inYear): DateExpression => ({
+    ...createDayInMonth(day, { month, ...inYear }),
+    requires: isMonthAndNotPerson,
+  }),
 );
 
-/** June third. "Call June first" and "we may one day" are not dates. */
+/** June third. "We may one day move" has no date. */
 const monthThenDayInWords = rule(
-  [monthName, '[the]', dayInWords, optional(year)],
+  [monthName, '[the]', dayInWords, notBeforeCountedNoun, optional(year)],
   (month, day, inYear): DateExpression => ({
     ...createDayInMonth(day, { month, ...inYear }),
-    requires: (context) => day > 2 || isMarkedOrBesidePhrase(context) || endsClause(context) || context.startsLine,
+    requires: (context) =>
+      day > 2
+        ? isMonthAndNotPerson(context)
+        : isMarkedOrBesidePhrase(context) || endsClause(context) || context.startsLine,
   }),
 );
 
@@ -89,6 +102,12 @@ const dayThenMonth = rule(
     requires: ({ nextWord }) => month !== 5 || !['be', 'have', 'need', 'not'].includes(nextWord),
   }),
 );
+
+/** next year on March 3 */
+const yearThenDate = rule([yearOffset, '[,]', '[on]', oneOf(monthThenDay, dayThenMonth)], (value, date) => ({
+  ...date,
+  yearOffset: value,
+}));
 
 /** 22nd of next month, second Thursday of May, last day of June, end of the month */
 const dayOfMonth = rule(
@@ -136,7 +155,7 @@ const dayAlone = oneOf<DateExpression>(
 );
 
 /** Only with a preposition: "buy a Christmas tree" has no date. */
-const holiday = rule(
+export const holiday = rule(
   [
     lexicon({
       'christmas|christmas day|xmas|xmas day': createDayInMonth(25, { month: 12 }),
@@ -159,11 +178,10 @@ export const calendarDate = oneOf(
   monthThenDay,
   monthThenDayInWords,
   dayThenMonth,
+  yearThenDate,
   dayOfMonth,
   dayBesideRelativeMonth,
   partOfMonth,
   dayAlone,
   numericDate,
 );
-
-export { holiday };

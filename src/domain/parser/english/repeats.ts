@@ -5,8 +5,8 @@ import {
   repeatOnWeekdays,
   scaleDuration,
 } from '@/domain/parser/builders';
-import type { Context } from '@/domain/parser/context';
-import type { DayInMonth, Duration, RepeatExpression } from '@/domain/parser/expressions';
+import { isBeforeTime, type Context } from '@/domain/parser/context';
+import { LAST, type DayInMonth, type Duration, type RepeatExpression } from '@/domain/parser/expressions';
 import { notBefore } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
 import { lexicon, list, oneOf, optional, rule } from '@/domain/parser/pattern';
@@ -112,6 +112,9 @@ const onWeekdays = oneOf<RepeatExpression>(
       context.startsLine ||
       (isAdverb(context) && !['hate', 'love', 'like'].includes(context.previousWord)),
   })),
+  rule([list(weekday, rule(['/', weekday], Number), 7)], (days) =>
+    days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
+  ),
   rule([weekdayList, pluralDayPart], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
   rule([EVERY, 'other|second|2nd|alternate', weekdayList, notBeforeMonth], (days) => repeatEvery({ days: 14 }, days)),
 );
@@ -130,7 +133,7 @@ const monthly = oneOf<RepeatExpression>(
   rule([EVERY_MONTH, '[,]', '[on|by|at]', '[the]', dayInMonth, '[of the month]'], repeatOnDayInMonth),
   rule(['[the|at the]', dayInMonth, '[of|in|,]', EVERY_MONTH], repeatOnDayInMonth),
   rule([EVERY, dayInMonth, 'of the month|of month|of every month|of each month'], repeatOnDayInMonth),
-  rule([EVERY, oneOf<DayInMonth>(ordinal, nthWeekday, lexicon({ 'last day|month end': -1 }))], (day) => {
+  rule([EVERY, oneOf<DayInMonth>(ordinal, nthWeekday, lexicon({ 'last day|month end': LAST }))], (day) => {
     const expression = repeatOnDayInMonth(day);
     return expression && { ...expression, requires: endsClause };
   }),

@@ -8,8 +8,8 @@ import {
   type Condition,
   type Context,
 } from '@/domain/parser/context';
-import type { ClockTime, TimeExpression } from '@/domain/parser/expressions';
-import { before, lineStart, noSpace, not, notAfter, notBefore } from '@/domain/parser/guards';
+import { MINUTES_PER_DAY, type ClockTime, type TimeExpression } from '@/domain/parser/expressions';
+import { after, before, CLAUSE_LENGTH, lineStart, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, isLabelled, twoDigitMinute } from '@/domain/parser/numeric';
 import { digits, lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
 import { offset } from './durations';
@@ -31,11 +31,18 @@ const spokenMinute = oneOf(
   rule(['oh|o|zero', oneToNine], Number),
 );
 
+const dottedClock = rule([digitHour, noSpace, '.', noSpace, twoDigitMinute], (clock, minute): ClockTime => ({
+  ...clock,
+  minute,
+}));
+
+const spokenClock = rule([hourWord, '[-]', spokenMinute], (clock, minute): ClockTime => ({ ...clock, minute }));
+
 /** 7.30, 7 30, 730, six fifteen. Without "at" or AM/PM these are ordinary numbers. */
 const looseClock = oneOf<ClockTime>(
-  rule([digitHour, noSpace, '.', noSpace, twoDigitMinute], (clock, minute) => ({ ...clock, minute })),
+  dottedClock,
   rule([digitHour, twoDigitMinute], (clock, minute) => (minute % 5 === 0 ? { ...clock, minute } : null)),
-  rule([hour, '[-]', spokenMinute], (clock, minute) => ({ ...clock, minute })),
+  spokenClock,
   digits((text) => {
     const clock = { hour: Number(text.slice(0, -2)), minute: Number(text.slice(-2)) };
     const isValid = (text.length === 3 || text.length === 4) && clock.hour < 24 && clock.minute < 60;
@@ -76,8 +83,7 @@ const looseRelativeClock = oneOf<ClockTime>(
   rule(['half', hour], (clock) => ({ ...clock, minute: 30 })),
 );
 
-const O_CLOCK = "o'clock|oclock|o clock|o' clock";
-const oClock = rule([hour, O_CLOCK], (clock) => clock);
+const oClock = rule([hour, "o'clock|oclock|o clock|o' clock"], (clock) => clock);
 const anyClock = oneOf(hour, colonClock, looseClock, relativeClock, looseRelativeClock, oClock);
 
 /** 3pm, 7.30 p.m., six fifteen pm */
@@ -105,7 +111,7 @@ const militaryTime = oneOf(
 
 /** 3 in the afternoon, 10 at night */
 const clockWithDayPart = rule(
-  [notAfter('chapter|episode|page|lesson|part|take', 1), oneOf(anyClock, clockWithMeridiem), 'in the|at', dayPart],
+  [notAfter('chapter|episode|page|lesson|part|take'), oneOf(anyClock, clockWithMeridiem), 'in the|at', dayPart],
   (clock, part): TimeExpression => ({ ...createClock(clock), dayPart: part }),
 );
 
@@ -114,45 +120,40 @@ function isHourAndNotQuantity(context: Context): boolean {
 }
 
 const notAfterAmountVerb = notAfter(
-  'increase|decrease|reduce|raise|lower|multiply|divide|cut|extend|grow|drop|cap|capped|price|priced|sell|thermostat|volume',
+  'increase|decrease|reduce|raise|lower|multiply|divide|extend|cap|capped|price|priced|sell|thermostat|volume',
+  CLAUSE_LENGTH,
 );
 
-/** at 9, around four, by 5, at 7.30, 9ish */
-const bareHour = oneOf(
-  rule(
-    [
-      notAfterAmountVerb,
-      notAfter('look|looking|looked', 1),
-      'at|@|around|at around|at about|at approx|by|by about|by around|before|after|until|till',
-      hour,
-    ],
-    (clock) =>
-      clock.hour === 0
-        ? null
-        : createClock(
-            clock,
-            clock.hour > 12 ? (context) => isBesidePhrase(context) || isWholeLine(context) : isHourAndNotQuantity,
-          ),
-  ),
-  rule(
-    [notAfterAmountVerb, 'at|@|around|at around|at about|by|before', oneOf(looseClock, looseRelativeClock)],
-    (clock) =>
-      createClock(
+const AT = 'at|@|around|at around|at about|at approx|by|by about|by around|before|after|until|till';
+const notAfterAt = notAfter(`${AT}|about|approx`);
+
+/** at 9, around four, by 5, at 7.30, at ten to five */
+const hourAfterPreposition = rule(
+  [notAfterAmountVerb, notAfter('look|looking'), AT, oneOf(hour, looseClock, looseRelativeClock)],
+  (clock) => {
+    if (clock.minute % 5 !== 0)
+      return createClock(
         clock,
-        clock.minute % 5 === 0
-          ? isHourAndNotQuantity
-          : (context) => isBesidePhrase(context) || isWholeLine(context) || (clock.minute < 10 && context.endsLine),
-      ),
-  ),
+        (context) => isBesidePhrase(context) || (endsClause(context) && clock.hour <= 12) || isWholeLine(context),
+      );
+    return clock.hour === 0 && clock.minute === 0 ? null : createClock(clock, isHourAndNotQuantity);
+  },
+);
+
+/** 9ish, 8 tonight, tomorrow morning 9, Friday 7.30, tomorrow six fifteen */
+const hourWithoutPreposition = oneOf(
   rule([oneOf(hour, colonClock), '[-]', 'ish|sharp'], (clock) => createClock(clock, endsClause)),
   rule(
     [lineStart, oneOf(hour, looseClock), before('tonight|this morning|this afternoon|this evening|tomorrow')],
     (clock) => createClock(clock),
   ),
-  rule([hourWord, '[-]', spokenMinute], (clock, minute) =>
+  rule([after('tonight|morning|afternoon|evening|night'), oneOf(hour, looseClock)], (clock) =>
+    createClock(clock, (context) => clock.hour <= 12 && isBesidePhrase(context) && context.endsLine),
+  ),
+  rule([notAfterAt, oneOf(dottedClock, spokenClock)], (clock) =>
     createClock(
-      { ...clock, minute },
-      (context) => isWholeLine(context) || (isBesidePhrase(context) && endsClause(context)),
+      clock,
+      (context) => clock.minute % 5 === 0 && (isWholeLine(context) || (isAfterDay(context) && endsClause(context))),
     ),
   ),
 );
@@ -206,7 +207,7 @@ const dayPartAlone = oneOf<TimeExpression>(
     dayPart: part,
     requires: (context) => isNotQuantity(context) || context.startsLine,
   })),
-  rule([not(before('eve')), dayPart], (part) => ({
+  rule([notBefore('eve'), dayPart], (part) => ({
     type: 'dayPart',
     dayPart: part,
     requires: (context) => {
@@ -237,6 +238,12 @@ const dayPartAlone = oneOf<TimeExpression>(
   ),
 );
 
+/** this time tomorrow */
+const sameTime = rule(
+  ['this time|same time|the same time', lexicon({ tomorrow: 1, 'next week': 7 })],
+  (days): TimeExpression => ({ type: 'offset', minutes: days * MINUTES_PER_DAY }),
+);
+
 export const time = oneOf<TimeExpression>(
   rule([oneOf(clockWithMeridiem, oClock), '[sharp|ish|-ish|on the dot]'], (clock) => createClock(clock)),
   rule([relativeClock], (clock) => createClock(clock, isHourAndNotQuantity)),
@@ -245,7 +252,9 @@ export const time = oneOf<TimeExpression>(
   clockWithLetter,
   clockWithDayPart,
   militaryTime,
-  bareHour,
+  hourAfterPreposition,
+  hourWithoutPreposition,
+  sameTime,
   timeRange,
   namedTime,
   dayPartAlone,

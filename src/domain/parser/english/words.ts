@@ -1,6 +1,6 @@
 import { createWordSet, type Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
-import { noSpace, notAfter } from '@/domain/parser/guards';
+import { CLAUSE_LENGTH, noSpace, notAfter } from '@/domain/parser/guards';
 import { lexicon, oneOf, rule } from '@/domain/parser/pattern';
 
 export const fullWeekday = lexicon<number>({
@@ -76,6 +76,7 @@ export const RANGE_WORDS = '-|~|to|till|til|until|through|thru';
 /** In "move the call from 3pm to 5pm" the two times are not a range. */
 export const notRescheduling = notAfter(
   'move|moved|moving|reschedule|rescheduled|push|pushed|shift|change|changed|postpone|switch|bump',
+  CLAUSE_LENGTH,
 );
 
 const FUNCTION_WORDS = createWordSet(

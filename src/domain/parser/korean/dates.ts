@@ -7,7 +7,7 @@ import { duration, offset } from './durations';
 import { calendarDate, monthOffset, weekdayNote, yearOffset } from './months';
 import { createNextWordTest, weekday, weekdayInitial } from './words';
 
-const isBeforeObjectOfVerb = createNextWordTest('것|거|돈|수|때|준비|예정|금액|서류');
+const isBeforeObjectOfVerb = createNextWordTest('것|거|돈|수|때|준비|예정|금액|서류|방법|곳|날짜|시간|사람|생각|차례');
 
 /** 낼 is also a form of 내다: "세금 낼 것". */
 function isTomorrowAndNotVerb(context: Context): boolean {
@@ -21,12 +21,11 @@ function isNotModifier(context: Context): boolean {
 
 const relativeDay = lexicon<DateExpression>({
   '오늘|금일|오늘 하루': createDayOffset(0),
-  '내일|명일|낼일': createDayOffset(1),
+  '내일|명일': createDayOffset(1),
   낼: { ...createDayOffset(1), requires: isTomorrowAndNotVerb },
   '모레|내일 모레|낼 모레|내일 모래|낼 모래': createDayOffset(2),
   글피: createDayOffset(3),
   그글피: createDayOffset(4),
-  오밤: { ...createDayOffset(0), dayPart: 'night' },
 });
 
 /** 목요일, 이번 목요일, 다가오는 금욜 */
@@ -61,6 +60,7 @@ const weekAndWeekday = oneOf<DateExpression>(
   rule([weekOffset, weekdayInitial], (week, day) =>
     day === 0 ? null : { type: 'week', weekOffset: week, weekday: day },
   ),
+  rule([weekOffset, '말|주말', weekday], (week, day) => ({ type: 'week', weekOffset: week, weekday: day })),
   rule([offset, weekday], ({ days }, day) =>
     days && days % 7 === 0 ? { type: 'week', weekOffset: days / 7, weekday: day } : null,
   ),
@@ -85,6 +85,8 @@ const WITHIN = '안에|안으로|내로|내에|중으로|중에|중|까지';
 
 /** 다음 주, 다음 달, 월말, 이번 주까지. 이번 주 alone names no one day. */
 const namedPeriod = oneOf<DateExpression>(
+  // 차주 is also a car's owner.
+  rule(['차주'], () => ({ type: 'week', weekOffset: 1, requires: isNotModifier })),
   rule([weekOffset], (week) => (week > 0 ? { type: 'week', weekOffset: week } : null)),
   rule([weekOffset, lexicon({ '초|초반': 1, 중반: 3, 후반: 5 })], (week, day) => ({
     type: 'week',

@@ -6,6 +6,7 @@ import { lexicon, list, literal, oneOf, optional, rule } from '@/domain/parser/p
 import { nativeNumber, sinoNumber } from './numbers';
 
 const sinoUnit = lexicon<Duration>({
+  초: { minutes: 1 / 60 },
   분: { minutes: 1 },
   시간: { minutes: 60 },
   일: { days: 1 },
@@ -38,8 +39,13 @@ const dayCount = lexicon({
 const half = optional(lexicon<number>({ 반: 0.5 }));
 
 const amountAndUnit = oneOf<Duration>(
-  rule([oneOf(decimal, sinoNumber), sinoUnit, half], (amount, unit, extra = 0) => scaleDuration(unit, amount + extra)),
-  rule([nativeNumber, nativeUnit, half], (amount, unit, extra = 0) => scaleDuration(unit, amount + extra)),
+  rule(
+    [oneOf(decimal, sinoNumber, rule([decimal, '~|-', decimal], Number)), sinoUnit, half],
+    (amount, unit, extra = 0) => scaleDuration(unit, amount + extra),
+  ),
+  rule([oneOf(nativeNumber, lexicon({ 한두: 1, 두세: 2, 서너: 3 })), nativeUnit, half], (amount, unit, extra = 0) =>
+    scaleDuration(unit, amount + extra),
+  ),
   rule([dayCount], (days) => ({ days })),
   lexicon({ '반 시간': { minutes: 30 }, '반 년': { months: 6 } }),
 );
@@ -64,6 +70,6 @@ const afterOrWithin = oneOf(
 
 /** 3일 후, 한 시간쯤 뒤, 3주 안에 */
 export const offset = rule(
-  ['[지금부터|지금으로부터|앞으로|약|한|대략]', duration, '[쯤|정도|만]', afterOrWithin],
+  ['[지금부터|지금으로부터|앞으로|한|대략]', duration, '[쯤|정도|만]', afterOrWithin],
   (value) => value,
 );

@@ -43,7 +43,8 @@ const nounWithCaseParticle = rule(
 
 /** 매년, 2개월마다, 매달 첫째 월요일, 매월 1일과 15일 */
 const unsupportedRepeat = oneOf(
-  rule([everyPeriod, optional(weekdayList)], exclude),
+  rule([everyPeriod], exclude),
+  rule([everyPeriod, weekdayList], (_period, days) => (days.length > 1 ? EXCLUDED : null)),
   rule(
     [
       EVERY_MONTH,

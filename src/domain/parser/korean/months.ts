@@ -1,6 +1,6 @@
 // Dates within a month.
 import { createDayInMonth } from '@/domain/parser/builders';
-import { isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
+import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
 import { noSpace } from '@/domain/parser/guards';
 import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
@@ -11,6 +11,9 @@ import { createNextWordTest, weekday, weekdayInitial } from './words';
 const isBeforeCountedNoun = createNextWordTest(
   '동안|연속|만에|째|챌린지|무료|체험|이용권|권|패스|단식|금식|코스|과정|완성|프로그램|플랜|기념|근무|이상|이하|남|걸|간격|정도|분량|내내|일정으로|클래스|권장|섭취',
 );
+
+const COUNT_WORDS = createWordSet('한|두|세|한번|두번|세번|차|치');
+const QUANTIFIERS = createWordSet('주|총|약|최소|최대|제|생후');
 
 export const yearOffset = lexicon({ '올해|금년|올|이번 해': 0, '내년|다음 해|명년': 1, 내후년: 2 });
 
@@ -70,10 +73,9 @@ const monthAndDay = oneOf(
 
 /** "1일 2회", "주 5일" and "30일 챌린지" count days. */
 function isDayAndNotCount(context: Context): boolean {
-  if (['주', '총', '약', '최소', '최대', '연차', '휴가', '제'].includes(context.previousWord) && !context.hasMarker)
-    return false;
   if (context.hasMarker || context.nextKind) return true;
-  return !isBeforeCountedNoun(context) && !/^\d|^[한두세]$|^[한두세][번알잔]/.test(context.nextWord);
+  const isBeforeCount = /^\d/.test(context.nextWord) || COUNT_WORDS.has(context.nextWord);
+  return !isBeforeCount && !isBeforeCountedNoun(context) && !QUANTIFIERS.has(context.previousWord);
 }
 
 /** 22일. In words only from 십일 on, because 오일 is also "oil" and 이 일 "this job". */

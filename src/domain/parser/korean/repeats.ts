@@ -1,6 +1,6 @@
 import { getWeekdayRange, repeatEvery, repeatOnDayInMonth, repeatOnWeekdays } from '@/domain/parser/builders';
-import type { Context } from '@/domain/parser/context';
-import type { Duration, RepeatExpression } from '@/domain/parser/expressions';
+import { isBeforeTime } from '@/domain/parser/context';
+import { LAST, type Duration, type RepeatExpression } from '@/domain/parser/expressions';
 import { lexicon, list, oneOf, rule } from '@/domain/parser/pattern';
 import { duration } from './durations';
 import { dayInMonth } from './months';
@@ -9,24 +9,35 @@ import { dayPart, weekday, weekdayInitial } from './words';
 export const EVERY_MONTH = '매달|매월|달마다|다달이|매 달|매 월|한 달에 한 번';
 const ONCE = '한 번|한 번씩|1번|1번씩|1회|1회씩';
 
+const LIST_SEPARATORS = '[,|/|·|ㆍ|.|&|과|와|이랑|랑|하고|및|그리고]';
+const WEEKDAYS = [1, 2, 3, 4, 5];
+
 const anyWeekday = oneOf(weekday, weekdayInitial);
 
-const weekdayGroup = oneOf<number[]>(
-  rule([anyWeekday], (day) => [day]),
+const namedGroup = oneOf<number[]>(
+  rule([weekday], (day) => [day]),
   rule([anyWeekday, '~|-|부터|에서', anyWeekday, '[까지]'], getWeekdayRange),
-  lexicon({ '평일|주중': [1, 2, 3, 4, 5], 주말: [6, 0] }),
+  lexicon({ '평일|주중': WEEKDAYS, 주말: [6, 0] }),
 );
 
-/** 월수금, 화, 목, 월요일과 수요일, 월~금 */
-export const weekdayList = rule(
-  [
-    list(
-      weekdayGroup,
-      rule(['[,|/|·|ㆍ|.|&|과|와|이랑|랑|하고|및|그리고]', weekdayGroup], (days) => days),
-      7,
-    ),
-  ],
-  (groups) => groups.flat(),
+/** 월수금, 화, 목요일. Alone, 일 means "work". */
+const initials = rule([list(weekdayInitial, rule([LIST_SEPARATORS, weekdayInitial], Number), 7), '[요일]'], (days) =>
+  days.join() === '0' ? null : days,
+);
+
+/** 월요일과 수요일, 월~금, 월수금 */
+export const weekdayList = oneOf(
+  rule(
+    [
+      list(
+        namedGroup,
+        rule([LIST_SEPARATORS, namedGroup], (days) => days),
+        7,
+      ),
+    ],
+    (groups) => groups.flat(),
+  ),
+  initials,
 );
 
 /** 매일, 3일마다, 격주, 이틀에 한 번 */
@@ -48,26 +59,19 @@ export const everyPeriod = oneOf<Duration>(
 /** 매주, 매주 화요일, 격주 금요일 */
 const periodic = oneOf(
   rule([everyPeriod], (period) => repeatEvery(period)),
-  // In "매일 일 하기" 일 means "work".
   rule([everyPeriod, weekdayList], (period, days) =>
     period.days === 1 && days.length === 1 ? null : repeatEvery(period, days),
   ),
   rule([weekdayList, '격주|격주로'], (days) => repeatEvery({ days: 14 }, days)),
 );
 
-function isBeforeTime({ nextKind }: Context): boolean {
-  return nextKind === 'time';
-}
-
 /** 화요일마다, 평일마다, 평일 매일, 월수금 7시 */
 const onWeekdays = oneOf<RepeatExpression>(
   rule(['[매]', weekdayList, '마다|날마다|매일|에는 매일|매주'], repeatOnWeekdays),
-  rule(['매', weekdayList], repeatOnWeekdays),
+  rule(['매', namedGroup], repeatOnWeekdays),
   rule([weekdayList, dayPart, '마다'], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
-  rule([weekdayList], (days) =>
-    days.length > 2 || (days.length === 2 && !days.includes(0))
-      ? { ...repeatOnWeekdays(days), requires: isBeforeTime }
-      : null,
+  rule([oneOf(initials, lexicon({ '평일|월~금|월-금': WEEKDAYS }))], (days) =>
+    days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
   ),
 );
 
@@ -81,7 +85,7 @@ const dailyAtDayPart = rule(['[매일]', dayPart, '마다'], (part): RepeatExpre
 const monthly = oneOf(
   rule([EVERY_MONTH, dayInMonth], repeatOnDayInMonth),
   rule([dayInMonth, '마다'], (day) => (typeof day === 'number' && day > 0 ? null : repeatOnDayInMonth(day))),
-  rule(['월말마다|매달 월말|매월 월말'], () => repeatOnDayInMonth(-1)),
+  rule(['월말마다|매달 월말|매월 월말'], () => repeatOnDayInMonth(LAST)),
 );
 
 export const repeat = oneOf(monthly, periodic, onWeekdays, dailyAtDayPart);

@@ -42,7 +42,7 @@ function isTimeAndNotOpeningHours(context: Context): boolean {
   return context.hasMarker || context.endsLine;
 }
 
-const clockTime = rule(['[이따|이따가|정각|약]', optional(dayPart), anyClock], (part, clock): TimeExpression => ({
+const clockTime = rule(['[이따|이따가|정각]', optional(dayPart), anyClock], (part, clock): TimeExpression => ({
   type: 'clock',
   ...clock,
   dayPart: part,

@@ -14,7 +14,7 @@ export const dayPart = lexicon<DayPart>({
   '점심|낮|점심 시간|한낮': 'midday',
   '오후|늦은 오후|오후 늦게': 'afternoon',
   '저녁|저녁 늦게|늦은 저녁|초저녁': 'evening',
-  '밤|밤 늦게|늦은 밤|야간': 'night',
+  '밤|밤 늦게|늦은 밤': 'night',
 });
 
 /** Returns a test of whether the next word starts with one of `stems`, because particles and endings attach to it. */

@@ -1,17 +1,16 @@
 // Combines the date, time and repeat of a line, in either language.
 import { addDays, getDateParts, getWeekday, getWeekdayOnOrAfter, type LocalDate } from '@/domain/calendar';
-import type { DateExpression, DayPart, RepeatExpression, TimeExpression } from '@/domain/parser/expressions';
+import {
+  MINUTES_PER_DAY,
+  type DateExpression,
+  type DayPart,
+  type RepeatExpression,
+  type TimeExpression,
+} from '@/domain/parser/expressions';
 import type { ParseOptions, ParseResult } from '@/domain/parser/types';
 import { getFirstOccurrence, type Repeat } from '@/domain/repeat';
 import { resolveDate } from './dates';
-import {
-  getDayPartMinutes,
-  getSettledMinutes,
-  guessMinutes,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HALF_DAY,
-  toLocalTime,
-} from './times';
+import { getDayPartMinutes, getSettledMinutes, guessMinutes, MINUTES_PER_HALF_DAY, toLocalTime } from './times';
 
 export interface ScheduleExpression {
   date?: DateExpression;
@@ -63,24 +62,21 @@ export function resolveSchedule(expression: ScheduleExpression, today: LocalDate
   const { ambiguous } = time;
   const isFlipped = ambiguous && options.isMeridiemFlipped;
   const minutes = isFlipped ? (time.minutes + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY : time.minutes;
-  const createSchedule = (dueDate: LocalDate, dueMinutes = minutes) => ({
-    date: dueDate,
-    time: toLocalTime(dueMinutes),
-    ambiguous,
-    repeat,
-  });
+  const schedule = { date, time: toLocalTime(minutes), ambiguous, repeat };
+  const overflowDays = Math.floor(minutes / MINUTES_PER_DAY);
+
+  if (expression.time?.type === 'offset') return { ...schedule, date: findDueDate(addDays(today, overflowDays)) };
 
   // Midnight on a named day stays on that day.
   const namesDay = Boolean(namedDate) || (repeat !== null && repeat.kind !== 'daily');
-  if (minutes === MINUTES_PER_DAY && namesDay && expression.time?.type === 'clock')
-    return createSchedule(date, minutes - 1);
-  if (minutes >= MINUTES_PER_DAY)
-    return createSchedule(
-      repeat && repeat.kind !== 'daily' ? date : addDays(date, Math.floor(minutes / MINUTES_PER_DAY)),
-    );
+  if (namesDay && minutes === MINUTES_PER_DAY) return { ...schedule, time: toLocalTime(minutes - 1) };
 
-  if (!namedDate) return createSchedule(minutes > elapsedMinutes ? date : findDueDate(addDays(today, 1)));
-  // The guess decides here and not the flip, because a flip never moves a named date.
+  if (!namedDate) {
+    const isAhead = minutes % MINUTES_PER_DAY > elapsedMinutes;
+    return isAhead ? schedule : { ...schedule, date: findDueDate(addDays(today, 1)) };
+  }
+  // The time before the flip decides here, because a flip never moves a named date.
   const isBareWeekday = expression.date?.type === 'weekday' && !expression.date.modifier;
-  return createSchedule(isBareWeekday && time.minutes <= elapsedMinutes ? findDueDate(addDays(today, 7)) : date);
+  const dayCount = isBareWeekday && time.minutes <= elapsedMinutes ? 7 : overflowDays;
+  return { ...schedule, date: findDueDate(addDays(date, dayCount)) };
 }
