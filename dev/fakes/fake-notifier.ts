@@ -14,7 +14,8 @@ export interface FakeNotifier extends Notifier {
   settingsOpenCount: number;
   /** Changes the permission as the system settings do: the app is not told. */
   setPermission(permission: NotificationPermission): void;
-  /** Calls `listener` when the permission or a reminder changes. */
+  setPromptAnswer(answer: 'granted' | 'denied'): void;
+  /** Calls `listener` after each change. */
   subscribe(listener: () => void): Unsubscribe;
 }
 
@@ -61,6 +62,10 @@ export function createFakeNotifier({ clock, permission = 'notDetermined' }: Fake
     setPermission(value) {
       fireDueReminders();
       currentPermission = value;
+      emit();
+    },
+    setPromptAnswer(answer) {
+      notifier.promptAnswer = answer;
       emit();
     },
     async scheduleReminder(reminder) {

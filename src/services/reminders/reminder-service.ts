@@ -1,10 +1,10 @@
 import { getMoment, type Clock, type Instant } from '@/domain/clock';
 import type { Formatter } from '@/domain/formatter';
+import type { Todo } from '@/domain/records';
+import { hasNewReminder } from '@/domain/reminders/new-reminder';
 import { planReminders } from '@/domain/reminders/plan-reminders';
 import { reconcileReminders } from '@/domain/reminders/reconcile-reminders';
-import { hasNewReminder } from '@/domain/reminders/new-reminder';
-import type { Todo } from '@/domain/records';
-import { parseQueue } from '@/domain/widgets/parse-queue';
+import { parseQueue, type MergeableEntry } from '@/domain/widgets/parse-queue';
 import { createObservable, type Observable } from '@/services/emitter';
 import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
@@ -44,13 +44,19 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
   /** The UTC offset at the last complete reconciliation. */
   let scheduledUtcOffset: number | null = null;
 
+  /** The widget service reports an unreadable queue, which must not stop the reminders of the stored to-dos. */
+  async function readQueue(): Promise<MergeableEntry[]> {
+    const files = await appGroup.readQueueEntries().catch(() => []);
+    return parseQueue(files).flatMap(({ entry }) => entry ?? []);
+  }
+
   const reconcile = createSerialTask(async () => {
     permission.setValue(await notifier.getPermission());
     // A voice add is queued before its reminder is scheduled, and stored before it leaves the queue. Reading in this
     // order therefore finds the to-do of every pending reminder in the queue or in the store.
     const pending = await notifier.getPendingReminders();
     const delivered = await notifier.getDeliveredReminders();
-    const queue = parseQueue(await appGroup.readQueueEntries()).flatMap(({ entry }) => entry ?? []);
+    const queue = await readQueue();
     const { records, settings } = store.getState();
     const now = getMoment(clock);
     const utcOffset = clock.getUtcOffset(now.instant);

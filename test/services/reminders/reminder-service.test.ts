@@ -167,6 +167,15 @@ describe('as time passes', () => {
     expect(app.notifier.deliveredReminders).toHaveLength(30);
   });
 
+  it('keeps the wall-clock time of a daily reminder across DST', async () => {
+    const app = await launchReminderService();
+    app.clock.setTimeZone('America/New_York');
+
+    await app.addTodo({ date: '2027-03-13', time: '09:00', repeat: { kind: 'daily' } });
+
+    expect(app.getFireTimes().slice(0, 3)).toEqual(['2027-03-13 09:00', '2027-03-14 09:00', '2027-03-15 09:00']);
+  });
+
   it('schedules the same wall-clock time again after a time-zone change', async () => {
     const app = await launchReminderService();
     await app.addTodo();
@@ -248,6 +257,13 @@ describe('reconciliation', () => {
     await app.service.refresh();
 
     expect(app.getFireTimes()).toEqual(expected);
+  });
+
+  it('goes on while the pending queue is unreadable', async () => {
+    const app = await launchReminderService();
+    app.appGroup.failingMethod = 'readQueueEntries';
+    await app.addTodo();
+    expect(app.getFireTimes()).toEqual(['2027-01-12 15:00']);
   });
 
   it('ends when the service stops', async () => {
