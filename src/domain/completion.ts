@@ -1,4 +1,4 @@
-import { v5 as deriveUuid } from 'uuid';
+import { v5 as deriveUuid, validate as isUuid, version as getUuidVersion } from 'uuid';
 import type { LocalDate } from './calendar';
 import { combineChanges, type Changes } from './changes';
 import type { Instant, Moment } from './clock';
@@ -32,13 +32,12 @@ export function setTodoCompleted(records: Records, todoId: string, isCompleted: 
   );
 }
 
-/** Returns no changes if `source` does not repeat or its next occurrence exists. */
+/** Returns no changes if `source` does not repeat or a later occurrence exists. */
 export function createNextOccurrence(records: Records, source: Todo, completionDate: LocalDate): Changes {
   const rule = findRepeatRule(records, source);
-  if (!rule) return {};
+  if (!rule || hasLaterOccurrence(records, source)) return {};
   const id = getNextOccurrenceId(source.id);
   const tombstone = records.todos.get(id);
-  if (tombstone && isLive(tombstone)) return {};
 
   // The stamp is the earliest possible one, so a late duplicate from another device never overwrites an edit.
   const previousSubtasks = tombstone ? getSubtaskRecords(records, id) : [];
@@ -49,8 +48,11 @@ export function createNextOccurrence(records: Records, source: Todo, completionD
   const copies = getSubtaskRecords(records, source.id)
     .filter(isLive)
     .map((subtask) => ({ ...subtask, id: getNextOccurrenceId(subtask.id), todoId: id, done: false, updatedAt: stamp }));
+  // Another device can add a subtask to an occurrence while this one withdraws it.
+  const keepsAddedSubtasks = tombstone !== undefined && isWithdrawn(tombstone);
   const obsoleteSubtasks = previousSubtasks
     .filter((subtask) => isLive(subtask) && !copies.some((copy) => copy.id === subtask.id))
+    .filter((subtask) => isCopy(subtask) || !keepsAddedSubtasks)
     .map((subtask) => deleteRecord(subtask, stamp));
   return { todos: [occurrence], subtasks: [...copies, ...obsoleteSubtasks] };
 }
@@ -61,16 +63,32 @@ export function createNextOccurrence(records: Records, source: Todo, completionD
  */
 export function withdrawNextOccurrence(records: Records, source: Todo, now: Instant): Changes {
   const occurrence = findLiveTodo(records, getNextOccurrenceId(source.id));
-  if (!occurrence) return {};
-  const subtasks = getSubtaskRecords(records, occurrence.id);
-  const isUntouched = [occurrence, ...subtasks].every((record) => record.updatedAt <= occurrence.createdAt);
+  if (!occurrence || !isUntouched(records, occurrence)) return {};
   const stamp = occurrence.updatedAt + 1;
-  return isUntouched ? { todos: [{ ...occurrence, createdAt: stamp, updatedAt: stamp, deletedAt: now }] } : {};
+  return { todos: [{ ...occurrence, createdAt: stamp, updatedAt: stamp, deletedAt: now }] };
 }
 
 /** Tells an occurrence that an uncheck deleted from one that the user deleted to end the series. */
 export function isWithdrawn(occurrence: Todo): boolean {
   return !isLive(occurrence) && occurrence.updatedAt <= occurrence.createdAt;
+}
+
+export function isUntouched(records: Records, occurrence: Todo): boolean {
+  const subtasks = getSubtaskRecords(records, occurrence.id);
+  // On a slow clock, an added subtask is stamped earlier than the occurrence.
+  const hasAddedSubtask = subtasks.some((subtask) => isLive(subtask) && !isCopy(subtask));
+  return !hasAddedSubtask && [occurrence, ...subtasks].every((record) => record.updatedAt <= occurrence.createdAt);
+}
+
+/** Looks past deleted occurrences: the series goes on after the user deletes a completed one. */
+export function hasLaterOccurrence(records: Records, source: Todo): boolean {
+  const next = records.todos.get(getNextOccurrenceId(source.id));
+  return next !== undefined && (isLive(next) || hasLaterOccurrence(records, next));
+}
+
+/** A copy has a derived id, and a subtask that the user added has a random one. */
+function isCopy({ id }: Subtask): boolean {
+  return isUuid(id) && getUuidVersion(id) === 5;
 }
 
 function getSubtaskRecords(records: Records, todoId: string): Subtask[] {

@@ -1,4 +1,5 @@
 import type { Instant } from '@/domain/clock';
+import { isWithdrawn } from '@/domain/completion';
 import { editRecord, isLive, type BaseRecord, type Todo } from '@/domain/records';
 
 /** The later `updatedAt` wins. The cloud's version wins a tie, because it is the one that every device sees. */
@@ -7,15 +8,28 @@ export function isCloudVersionWinner(local: BaseRecord | undefined, cloud: BaseR
 }
 
 /**
- * Merges a to-do whose last local change is a widget or notification tap. The tap was applied to the version with
- * `updatedAtBeforeTap`, so it changes only the completion of a later `cloud` version.
- * Returns `local`, `cloud` or a new version of `cloud`.
+ * Merges a to-do that waits for upload. Returns `local`, `cloud`, or a new version that supersedes `cloud`.
+ * `updatedAtBeforeTap` is set if the last local change is a widget or notification tap.
  */
-export function mergeTappedTodo(local: Todo, cloud: Todo, updatedAtBeforeTap: Instant): Todo {
+export function mergeQueuedTodo(local: Todo, cloud: Todo, updatedAtBeforeTap?: Instant): Todo {
+  if (updatedAtBeforeTap !== undefined) return mergeTappedTodo(local, cloud, updatedAtBeforeTap);
+  if (!isCloudVersionWinner(local, cloud)) return local;
+  // On a slow clock, an edit is stamped as early as an occurrence that the app created or withdrew by itself.
+  const isEditOfOccurrence = isLive(local) && isEdited(local) && !isEdited(cloud);
+  return isEditOfOccurrence ? editRecord(local, {}, cloud.updatedAt + 1) : cloud;
+}
+
+/** The tap was applied to the version with `updatedAtBeforeTap`, so it changes only the completion of a later one. */
+function mergeTappedTodo(local: Todo, cloud: Todo, updatedAtBeforeTap: Instant): Todo {
   if (cloud.updatedAt <= updatedAtBeforeTap) return local;
+  if (isWithdrawn(cloud)) return editRecord(local, {}, cloud.updatedAt + 1);
   const wasCompletedAfterTap = cloud.completedAt !== null && cloud.completedAt > local.updatedAt;
   if (!isLive(cloud) || !isCompletionDifferent(local, cloud) || wasCompletedAfterTap) return cloud;
   return editRecord(cloud, { completedAt: local.completedAt }, local.updatedAt);
+}
+
+function isEdited(todo: Todo): boolean {
+  return todo.updatedAt > todo.createdAt;
 }
 
 export function isCompletionDifferent(a: Todo, b: Todo): boolean {

@@ -1,9 +1,9 @@
 import { buildChanges, createEmptyRecords, type MutableRecords } from '@/domain/changes';
 import { RECORD_TYPES, type RecordByType, type RecordType, type Subtask, type Todo } from '@/domain/records';
-import { isCloudVersionWinner, isCompletionDifferent, isSameVersion, mergeTappedTodo } from '@/domain/sync/merge';
+import { isCloudVersionWinner, isCompletionDifferent, isSameVersion, mergeQueuedTodo } from '@/domain/sync/merge';
 import type { Store } from '@/services/store/store';
 import { decodeRecord, isNewerFormat } from './cloud-format';
-import { findQueueEntry } from './sync-context';
+import { findQueueEntry, isTapped } from './sync-context';
 import { commitSyncState, getSyncState, type SyncState } from './sync-state';
 import type { CloudRecord } from './sync-store';
 
@@ -19,7 +19,6 @@ export function mergeCloudRecords(
   const queued = createEmptyRecords();
   const unreconciledTodoIds = new Set(state.unreconciledTodoIds);
   const tappedTodoIds = new Set<string>();
-  const getUpdatedAtBeforeTap = (todoId: string) => findQueueEntry(store, 'todos', todoId)?.updatedAtBeforeTap;
 
   function mergeRecord<Type extends RecordType>(type: Type, cloud: RecordByType[Type]): void {
     const local = records[type].get(cloud.id);
@@ -36,22 +35,22 @@ export function mergeCloudRecords(
 
   function mergeTodo(cloud: Todo): void {
     const local = records.todos.get(cloud.id);
-    const updatedAtBeforeTap = getUpdatedAtBeforeTap(cloud.id);
+    const entry = findQueueEntry(store, 'todos', cloud.id);
     if (local && isCompletionDifferent(local, cloud)) unreconciledTodoIds.add(cloud.id);
-    if (!local || updatedAtBeforeTap === undefined) return mergeRecord('todos', cloud);
+    if (!local || !entry || isSameVersion(local, cloud)) return mergeRecord('todos', cloud);
 
-    const merged = mergeTappedTodo(local, cloud, updatedAtBeforeTap);
+    const merged = mergeQueuedTodo(local, cloud, entry.updatedAtBeforeTap);
     if (merged === local) return;
     synced.todos.set(cloud.id, cloud);
     if (merged === cloud) return;
     queued.todos.set(cloud.id, merged);
-    tappedTodoIds.add(cloud.id);
+    if (entry.updatedAtBeforeTap !== undefined) tappedTodoIds.add(cloud.id);
   }
 
   function mergeSubtask(cloud: Subtask): void {
     mergeRecord('subtasks', cloud);
     const isChanged = synced.subtasks.get(cloud.id) === cloud;
-    if (isChanged && getUpdatedAtBeforeTap(cloud.todoId) !== undefined) unreconciledTodoIds.add(cloud.todoId);
+    if (isChanged && isTapped(store, cloud.todoId)) unreconciledTodoIds.add(cloud.todoId);
   }
 
   const mergeFunctions: { [Type in RecordType]: (cloud: RecordByType[Type]) => void } = {

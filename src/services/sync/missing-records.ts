@@ -1,11 +1,10 @@
 // Decides what happens to local records that are not in the cloud, and purges old tombstones.
 import { buildChanges } from '@/domain/changes';
-import { RECORD_TYPES } from '@/domain/records';
 import { findExpiredRecords, findObsoleteRecords, type RecordPredicate } from '@/domain/sync/purge';
 import type { RecordRef } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
 import { getCloudId } from './cloud-format';
-import { findQueueEntry, getRecordRefs, processInBatches, type SyncContext } from './sync-context';
+import { findQueueEntry, findRecords, getRecordRefs, processInBatches, type SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
 
 /**
@@ -18,15 +17,17 @@ export async function resolveMissingRecords({ store, clock }: SyncContext): Prom
 
   const missingIdSet = new Set(missingIds);
   const isMissing: RecordPredicate = (type, { id }) => missingIdSet.has(getCloudId(type, id));
+  const isQueued = isQueuedIn(store);
   if (generation !== null && generation === fetchedGeneration) {
-    const obsolete = findObsoleteRecords(store.getState().records, isMissing, isQueuedIn(store), clock.getInstant());
+    const obsolete = findObsoleteRecords(store.getState().records, isMissing, isQueued, clock.getInstant());
     store.commit({ purgedRecords: getRecordRefs(obsolete) });
   }
   await store.flush();
 
   const { records } = store.getState();
-  const refs = RECORD_TYPES.flatMap((type) =>
-    [...records[type].values()].filter((record) => isMissing(type, record)).map(({ id }) => ({ type, id })),
+  const needsQueueing: RecordPredicate = (type, record) => !isQueued(type, record) && isMissing(type, record);
+  const refs = getRecordRefs(
+    buildChanges((type) => [...records[type].values()].filter((record) => needsQueueing(type, record))),
   );
   await processInBatches(refs, (batch) => queueRecords(store, batch));
   commitSyncState(store, { generation: fetchedGeneration, missingIds: [] });
@@ -51,13 +52,10 @@ function isQueuedIn(store: Store): RecordPredicate {
   return (type, { id }) => findQueueEntry(store, type, id) !== undefined;
 }
 
-/** Leaves an existing queue entry as it is, because it may mark a tap. */
+/** Skips a record that entered the queue since `refs` was listed, because its entry may mark a tap. */
 async function queueRecords(store: Store, refs: RecordRef[]): Promise<void> {
   const { records } = store.getState();
   const unqueuedRefs = refs.filter(({ type, id }) => !findQueueEntry(store, type, id));
-  const changes = buildChanges((type) =>
-    unqueuedRefs.flatMap((ref) => (ref.type === type && records[type].get(ref.id)) || []),
-  );
-  store.commit({ changes });
+  store.commit({ changes: buildChanges((type) => findRecords(records, type, unqueuedRefs)) });
   await store.flush();
 }

@@ -5,7 +5,7 @@ import type { Store } from '@/services/store/store';
 import { getCloudId, ZONE_MARKER_ID } from './cloud-format';
 import { mergeCloudRecords } from './merge-cloud-records';
 import { resolveMissingRecords } from './missing-records';
-import { findQueueEntry, processInBatches, BATCH_SIZE, type SyncContext } from './sync-context';
+import { BATCH_SIZE, isTapped, processInBatches, type SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
 import type { ChangePage } from './sync-store';
 
@@ -51,8 +51,7 @@ function reconcileOccurrences({ store, clock }: SyncContext): Promise<void> {
     const draft = createDraft(store.getState().records);
     for (const todoId of todoIds) {
       const source = draft.records.todos.get(todoId);
-      const isTapped = findQueueEntry(store, 'todos', todoId)?.updatedAtBeforeTap !== undefined;
-      const getChanges = isTapped ? rebuildNextOccurrence : reconcileNextOccurrence;
+      const getChanges = isTapped(store, todoId) ? rebuildNextOccurrence : reconcileNextOccurrence;
       if (source) draft.applyChanges(getChanges(draft.records, source, clock));
     }
     const unreconciledTodoIds = getSyncState(store).unreconciledTodoIds.slice(todoIds.length);

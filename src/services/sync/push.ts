@@ -1,14 +1,19 @@
 import { buildChanges } from '@/domain/changes';
-import { editRecord, type RecordType } from '@/domain/records';
-import type { RecordRef } from '@/services/store/state';
+import { editRecord, type BaseRecord, type RecordType } from '@/domain/records';
+import type { SyncQueueEntry } from '@/services/store/state';
+import type { Store } from '@/services/store/store';
 import { createZoneMarker, decodeRecord, encodeRecord, getCloudId, isNewerFormat } from './cloud-format';
 import { mergeCloudRecords } from './merge-cloud-records';
-import { findQueueEntry, processInBatches, type SyncContext } from './sync-context';
+import { findRecords, processInBatches, type SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
-import { SyncError, type CloudRecord, type SaveRequest } from './sync-store';
+import { SyncError, type SaveRequest, type SaveResult } from './sync-store';
 
-/** A record follows the records that it refers to, so that other devices seldom see it without them. */
+/** A record follows the records that it refers to: a to-do that is completed without its rule does not repeat. */
 const UPLOAD_ORDER: readonly RecordType[] = ['repeatRules', 'tags', 'todos', 'subtasks'];
+
+interface Upload extends SyncQueueEntry {
+  record: BaseRecord;
+}
 
 export interface PushResult {
   /** Whether another device wrote one of the records after the last fetch. */
@@ -17,20 +22,29 @@ export interface PushResult {
   hasFailures: boolean;
 }
 
-/** Uploads the sync queue. A record leaves the queue only if it was not edited during its upload. */
+/** Uploads the queued records as they are now, because a later version can refer to a record that is not among them. */
 export async function pushChanges(context: SyncContext): Promise<PushResult> {
-  if (getSyncState(context.store).generation === null) await saveZoneMarker(context);
+  const { store, sendRequest } = context;
+  if (getSyncState(store).generation === null) await saveZoneMarker(context);
 
-  const entries = [...context.store.getSyncQueue().values()];
-  const refs = UPLOAD_ORDER.flatMap((type) => entries.filter((entry) => entry.type === type));
+  const { records } = store.getState();
+  const entries = [...store.getSyncQueue().values()];
+  const orderedEntries = UPLOAD_ORDER.flatMap((type) => entries.filter((entry) => entry.type === type));
   let answeredCount = 0;
   let hasConflicts = false;
-  await processInBatches(refs, async (batch) => {
-    const { savedCount, conflicts } = await pushBatch(context, batch);
-    answeredCount += savedCount + conflicts.length;
-    hasConflicts ||= conflicts.some((conflict) => !isNewerFormat(conflict));
+
+  await processInBatches(orderedEntries, async (batch) => {
+    const uploads = batch.flatMap((entry): Upload[] => {
+      const record = records[entry.type].get(entry.id);
+      return record ? [{ ...entry, record }] : [];
+    });
+    const result = await sendRequest((syncStore) => syncStore.saveRecords(uploads.map(createSaveRequest)));
+    applySaveResult(store, uploads, result);
+    await store.flush();
+    answeredCount += result.savedIds.length + result.conflicts.length;
+    hasConflicts ||= result.conflicts.some((conflict) => !isNewerFormat(conflict));
   });
-  return { hasConflicts, hasFailures: answeredCount < refs.length };
+  return { hasConflicts, hasFailures: answeredCount < entries.length };
 }
 
 async function saveZoneMarker({ store, sendRequest }: SyncContext): Promise<void> {
@@ -42,39 +56,29 @@ async function saveZoneMarker({ store, sendRequest }: SyncContext): Promise<void
   commitSyncState(store, { generation, fetchedGeneration: generation });
 }
 
-async function pushBatch(
-  { store, sendRequest }: SyncContext,
-  refs: RecordRef[],
-): Promise<{ savedCount: number; conflicts: CloudRecord[] }> {
-  const sentRecords = store.getState().records;
-  const requests = refs.flatMap(({ type, id }): SaveRequest[] => {
-    const record = sentRecords[type].get(id);
-    if (!record) return [];
-    const maxUpdatedAt = findQueueEntry(store, type, id)?.updatedAtBeforeTap ?? record.updatedAt - 1;
-    return [{ record: encodeRecord(type, record), maxUpdatedAt }];
-  });
-  const { savedIds, conflicts } = await sendRequest((syncStore) => syncStore.saveRecords(requests));
+/** A record replaces any earlier version. A tap replaces only the versions that it was applied to. */
+function createSaveRequest({ type, record, updatedAtBeforeTap }: Upload): SaveRequest {
+  return { record: encodeRecord(type, record), maxUpdatedAt: updatedAtBeforeTap ?? record.updatedAt - 1 };
+}
 
+function applySaveResult(store: Store, uploads: Upload[], { savedIds, conflicts }: SaveResult): void {
   const { records } = store.getState();
-  const getRecords = <Type extends RecordType>(type: Type) =>
-    refs.flatMap((ref) => (ref.type === type && records[type].get(ref.id)) || []);
   const savedIdSet = new Set(savedIds);
-  const syncedRecords = buildChanges((type) =>
-    getRecords(type).filter(
-      (record) => savedIdSet.has(getCloudId(type, record.id)) && record === sentRecords[type].get(record.id),
-    ),
-  );
   const conflictsById = new Map(conflicts.map((conflict) => [conflict.id, conflict]));
+
+  // A record that was edited during its upload stays in the queue.
+  const syncedUploads = uploads.filter(
+    ({ type, id, record }) => savedIdSet.has(getCloudId(type, id)) && record === records[type].get(id),
+  );
   // A damaged cloud record cannot be merged, so the local version is stamped to replace it.
   const restampedRecords = buildChanges((type) =>
-    getRecords(type).flatMap((record) => {
+    findRecords(records, type, uploads).flatMap((record) => {
       const conflict = conflictsById.get(getCloudId(type, record.id));
       const isDamaged = conflict && !isNewerFormat(conflict) && !decodeRecord(type, conflict);
       return isDamaged ? [editRecord(record, {}, conflict.updatedAt + 1)] : [];
     }),
   );
+  const syncedRecords = buildChanges((type) => findRecords(records, type, syncedUploads));
   store.commit({ syncedRecords, changes: restampedRecords });
   if (conflicts.length > 0) mergeCloudRecords(store, conflicts);
-  await store.flush();
-  return { savedCount: savedIds.length, conflicts };
 }

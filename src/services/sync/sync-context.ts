@@ -1,6 +1,6 @@
 import { getChangedRecords, type Changes } from '@/domain/changes';
 import type { Clock } from '@/domain/clock';
-import { RECORD_TYPES, type RecordType } from '@/domain/records';
+import { RECORD_TYPES, type RecordByType, type Records, type RecordType } from '@/domain/records';
 import type { RecordRef, SyncQueueEntry } from '@/services/store/state';
 import { getRecordKey } from '@/services/store/storage-format';
 import type { Store } from '@/services/store/store';
@@ -19,6 +19,20 @@ export interface SyncContext {
 
 export function findQueueEntry(store: Store, type: RecordType, id: string): SyncQueueEntry | undefined {
   return store.getSyncQueue().get(getRecordKey({ type, id }));
+}
+
+/** Whether the to-do's last change is a widget or notification tap that has not been uploaded. */
+export function isTapped(store: Store, todoId: string): boolean {
+  return findQueueEntry(store, 'todos', todoId)?.updatedAtBeforeTap !== undefined;
+}
+
+/** Returns the existing records of `type` among `refs`. */
+export function findRecords<Type extends RecordType>(
+  records: Records,
+  type: Type,
+  refs: readonly RecordRef[],
+): RecordByType[Type][] {
+  return refs.filter((ref) => ref.type === type).flatMap(({ id }) => records[type].get(id) ?? []);
 }
 
 export function getRecordRefs(changes: Changes): RecordRef[] {

@@ -1,5 +1,6 @@
+import { MS_PER_DAY } from '@/domain/calendar';
 import { getNextOccurrenceId } from '@/domain/completion';
-import { launchTwoDevices, syncDevices } from '../../support/sync';
+import { launchTwoDevices, runDuringCall, syncDevices } from '../../support/sync';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -88,4 +89,61 @@ describe.each([
     phone.setTodoCompleted(todoId, false);
     expect(await syncOpenTodos()).toEqual(['Stretch 2027-01-11', 'Yoga 2027-01-12']);
   });
+
+  it('keeps a subtask that was added to the next occurrence while the other device unchecked and checked', async () => {
+    const { phone, tablet, todoId, nextId, syncOpenTodos } = await launchWithDailyTodo();
+    phone.setTodoCompleted(todoId, true);
+    await syncDevices(phone, tablet);
+    tablet.addSubtask(nextId, 'Legs');
+    phone.setTodoCompleted(todoId, false);
+    await syncOpenTodos();
+    phone.setTodoCompleted(todoId, true);
+    expect(phone.getSubtaskTitles(nextId)).toEqual(['Neck', 'Back', 'Legs']);
+  });
+
+  it('keeps an edit of the next occurrence from a slow clock when its source is unchecked', async () => {
+    const { phone, tablet, todoId, nextId, syncOpenTodos } = await launchWithDailyTodo();
+    phone.setTodoCompleted(todoId, true);
+    await syncDevices(phone, tablet);
+    tablet.clock.advanceTime(-MS_PER_DAY);
+    tablet.editTodo(nextId, { title: 'Yoga' });
+    phone.setTodoCompleted(todoId, false);
+    expect(await syncOpenTodos()).toContain('Yoga 2027-01-12');
+  });
+});
+
+it('counts a subtask that was added on a slow clock as an edit of the next occurrence', async () => {
+  const { phone } = await launchTwoDevices();
+  const todoId = phone.addTodo('Stretch', { date: '2027-01-11', repeat: { kind: 'daily' } });
+  phone.setTodoCompleted(todoId, true);
+  phone.clock.advanceTime(-MS_PER_DAY);
+  phone.addSubtask(getNextOccurrenceId(todoId), 'Legs');
+  phone.setTodoCompleted(todoId, false);
+  expect(phone.getOpenTodos()).toHaveLength(2);
+});
+
+it('does not create a deleted occurrence again when the series has gone past it', async () => {
+  const { phone } = await launchTwoDevices();
+  const todoId = phone.addTodo('Stretch', { date: '2027-01-11', repeat: { kind: 'daily' } });
+  const nextId = getNextOccurrenceId(todoId);
+  phone.setTodoCompleted(todoId, true);
+  phone.setTodoCompleted(nextId, true);
+  phone.deleteTodo(nextId);
+  phone.setTodoCompleted(todoId, false);
+  phone.setTodoCompleted(todoId, true);
+  expect(phone.getOpenTodos()).toMatchObject([{ dueDate: '2027-01-13' }]);
+});
+
+it('never uploads a to-do before a rule that it gained during the upload', async () => {
+  const { phone, tablet, cloud } = await launchTwoDevices();
+  await phone.runSync();
+  cloud.getZone().maxRequestItemCount = 1;
+  phone.addTodo('First');
+  const todoId = phone.addTodo('Second');
+  runDuringCall(phone.syncStore, { method: 'saveRecords', phase: 'request' }, () =>
+    phone.editTodo(todoId, { repeat: { kind: 'daily' } }),
+  );
+  await phone.runSync();
+  await tablet.runSync();
+  expect(tablet.getTodo(todoId)).toMatchObject({ repeatRuleId: null });
 });

@@ -1,4 +1,6 @@
-import { getNextOccurrenceId } from '@/domain/completion';
+import { createDraft } from '@/domain/changes';
+import { getMoment } from '@/domain/clock';
+import { getNextOccurrenceId, setTodoCompleted } from '@/domain/completion';
 import { launchTwoDevices, relaunchDevice, runDuringCall, syncDevices, throwOfflineError } from '../../support/sync';
 
 jest.useFakeTimers();
@@ -107,4 +109,28 @@ it('leaves a next occurrence that the user edited', async () => {
   phone.editTodo(nextId, { title: 'Edited occurrence' });
   await syncDevices(tablet, phone);
   expect(tablet.getOpenTodos()).toMatchObject([{ title: 'Edited occurrence' }]);
+});
+
+it('keeps a tap on an occurrence that the other device withdrew', async () => {
+  const { phone, tablet, todoId, nextId } = await launchWithSharedTodo(DAILY);
+  phone.setTodoCompleted(todoId, true);
+  await syncDevices(phone, tablet);
+  tablet.setTodoCompleted(todoId, false);
+  phone.mergeTap(nextId, true);
+  await syncDevices(tablet, phone);
+  expect(tablet.getTodo(nextId)).toMatchObject({ deletedAt: null, completedAt: expect.any(Number) });
+});
+
+it('keeps an edit of an occurrence that one merge both creates and taps', async () => {
+  const { phone, tablet, todoId, nextId, advanceMinutes } = await launchWithSharedTodo(DAILY);
+  tablet.setTodoCompleted(todoId, true);
+  tablet.editTodo(nextId, { title: 'Edited' });
+  advanceMinutes(60);
+  const draft = createDraft(phone.getRecords());
+  for (const id of [todoId, nextId])
+    draft.applyChanges(setTodoCompleted(draft.records, id, true, getMoment(phone.clock)));
+  phone.store.commit({ changes: draft.getChanges(), tappedTodoIds: new Set([todoId, nextId]) });
+  await syncDevices(tablet, phone);
+  expect(tablet.getTodo(nextId)).toMatchObject({ title: 'Edited', completedAt: expect.any(Number) });
+  expect(tablet.getOpenTodos()).toMatchObject([{ title: 'Edited', dueDate: '2027-01-13' }]);
 });

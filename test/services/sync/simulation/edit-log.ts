@@ -1,18 +1,38 @@
 import { isDeepStrictEqual } from 'node:util';
-import { RECORD_TYPES, type BaseRecord, type Records, type RecordType } from '@/domain/records';
+import {
+  isLive,
+  RECORD_TYPES,
+  type BaseRecord,
+  type Records,
+  type RecordType,
+  type Subtask,
+  type Todo,
+} from '@/domain/records';
 
-export interface Edit {
+const UUID_VERSION_INDEX = 14;
+
+interface Edit {
   type: RecordType;
   record: BaseRecord;
   /** Whether some device edited the record without having the latest earlier edit. */
   isOpposed: boolean;
+  isDerived: boolean;
 }
 
-export type EditLog = ReturnType<typeof createEditLog>;
+/** Whether the app wrote `record` as a consequence of an edit: a next occurrence, its subtasks, or a released rule. */
+function isDerivedRecord(records: Records, type: RecordType, record: BaseRecord, previous?: BaseRecord) {
+  if (type === 'tags') return false;
+  if (type === 'repeatRules') return !isLive(record);
+  const todo = type === 'todos' ? (record as Todo) : records.todos.get((record as Subtask).todoId)!;
+  const isAddedByUser = previous === undefined && record.id[UUID_VERSION_INDEX] === '4';
+  return record.updatedAt <= todo.createdAt && !isAddedByUser;
+}
 
 /** Holds the last edit of each record since all devices were equal and had `initialRecords`. */
 export function createEditLog(initialRecords: Records) {
   const lastEdits = new Map<string, Edit>();
+  const deletedIds = new Set([...initialRecords.todos.values()].filter((todo) => !isLive(todo)).map(({ id }) => id));
+
   return {
     logAction(before: Records, after: Records) {
       for (const type of RECORD_TYPES) {
@@ -21,10 +41,21 @@ export function createEditLog(initialRecords: Records) {
           if (previous === record) continue;
           const lastEdit = lastEdits.get(record.id);
           const hasLatestVersion = isDeepStrictEqual(previous, lastEdit?.record ?? initialRecords[type].get(record.id));
-          lastEdits.set(record.id, { type, record, isOpposed: !hasLatestVersion || lastEdit?.isOpposed === true });
+          const isOpposed = !hasLatestVersion || lastEdit?.isOpposed === true;
+          lastEdits.set(record.id, {
+            type,
+            record,
+            isOpposed,
+            isDerived: isDerivedRecord(after, type, record, previous),
+          });
+          if (!isLive(record)) deletedIds.add(record.id);
         }
       }
     },
-    getUnopposedEdits: () => [...lastEdits.values()].filter((edit) => !edit.isOpposed),
+    /** The deletion of a to-do also opposes the edits of its subtasks. */
+    getUnopposedEdits: () =>
+      [...lastEdits.values()].filter(
+        ({ record, isOpposed, isDerived }) => !isOpposed && !isDerived && !deletedIds.has((record as Subtask).todoId),
+      ),
   };
 }

@@ -1,8 +1,7 @@
-import { getNextOccurrenceId, isWithdrawn } from '@/domain/completion';
-import { findRepeatRule, isLive, type Records, type Subtask, type Todo } from '@/domain/records';
+import { getNextOccurrenceId, hasLaterOccurrence, isUntouched, isWithdrawn } from '@/domain/completion';
+import { findRepeatRule, isLive } from '@/domain/records';
 import { getTagKey } from '@/domain/tag-name';
 import { getTagIndex } from '@/domain/tags';
-import type { Edit } from './edit-log';
 import { createWorld, type Round } from './world';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 0);
@@ -12,11 +11,6 @@ const ROUND_COUNT = 2;
 // The simulation decides when a run starts, so no timer ever fires.
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
-function isUntouched(records: Records, occurrence: Todo) {
-  const subtasks = [...records.subtasks.values()].filter(({ todoId }) => todoId === occurrence.id);
-  return [occurrence, ...subtasks].every(({ updatedAt }) => updatedAt <= occurrence.createdAt);
-}
-
 function expectEqualDevices({ devices }: Round) {
   for (const device of devices) {
     expect(device.getStatus()).toBe('synced');
@@ -24,22 +18,14 @@ function expectEqualDevices({ devices }: Round) {
   }
 }
 
-/** An untouched occurrence follows its source, and a subtask disappears with its to-do. */
-function isDependent(records: Records, { type, record }: Edit) {
-  if (type === 'todos') return record.updatedAt <= (record as Todo).createdAt;
-  if (type !== 'subtasks') return false;
-  const todo = records.todos.get((record as Subtask).todoId);
-  return !todo || record.updatedAt <= todo.createdAt;
-}
-
 function expectNoLostEdit({ devices, edits, hasSkippedWeeks, wasZoneReplaced }: Round) {
   const records = devices[0]!.getRecords();
-  for (const { type, record } of edits.filter((edit) => !isDependent(records, edit))) {
+  for (const { type, record } of edits) {
     const current = records[type].get(record.id);
     // A new zone cannot tell a purged record from one that it never had.
     const isPurgeable = hasSkippedWeeks && !isLive(record);
     if (isPurgeable && (current === undefined || wasZoneReplaced)) continue;
-    expect(current).toEqual(record);
+    expect(current).toEqual({ ...record, updatedAt: expect.any(Number) });
   }
 }
 
@@ -53,7 +39,7 @@ function expectOneNextOccurrence({ devices, hasSkippedWeeks }: Round) {
   const faults = [...records.todos.values()].filter(isLive).flatMap((source) => {
     const next = records.todos.get(getNextOccurrenceId(source.id));
     const isDoubled = source.completedAt === null && next && isLive(next) && isUntouched(records, next);
-    const isNextAbsent = next ? isWithdrawn(next) : !hasSkippedWeeks;
+    const isNextAbsent = next ? isWithdrawn(next) && !hasLaterOccurrence(records, next) : !hasSkippedWeeks;
     const isEnded = source.completedAt !== null && findRepeatRule(records, source) && isNextAbsent;
     return isDoubled || isEnded ? [{ fault: isDoubled ? 'doubled' : 'ended', source, next }] : [];
   });
