@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,31 +8,37 @@ import { RADIUS, SIZE } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
+import { SyncActionSheet } from './SyncActionSheet';
+import { useSyncActionSheet } from './use-sync-action-sheet';
 
-/** A link to Settings, shown only while sync cannot go on without the user. */
-export function SyncHint(): ReactElement | null {
+/** Shown only while sync cannot go on without the user. A tap explains what to do. */
+export function SyncHint(): ReactElement {
   const { t } = useTranslation('sync');
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const status = useObservable(useServices().sync.status);
   const hasSynced = useStoreSelector((state) => state.settings.lastSyncAt !== null);
+  const { sheetProps, openSheet } = useSyncActionSheet(status);
 
   // Someone who has never used iCloud has nothing to fix.
-  if (!isActionStatus(status) || (status === 'signedOut' && !hasSynced)) return null;
-  const statusLabel = t(`status.${status}`);
+  const isVisible = isActionStatus(status) && (status !== 'signedOut' || hasSynced);
   return (
-    <Touchable
-      label={t('hintLabel', { status: statusLabel })}
-      onPress={() => navigation.navigate('Settings')}
-      hitSlop={(SIZE.minTouchTarget - SIZE.chip) / 2}
-      style={[styles.hint, { backgroundColor: colors.warningTint }]}
-    >
-      <Icon name="cloudAlert" size={18} color={colors.warning} />
-      <Text variant="chip" color={colors.warning} style={styles.label}>
-        {statusLabel}
-      </Text>
-      <Icon name="chevronRight" size={16} color={colors.warning} />
-    </Touchable>
+    <>
+      {isVisible && (
+        <Touchable
+          label={t('hintLabel', { status: t(`status.${status}`) })}
+          onPress={openSheet}
+          hitSlop={(SIZE.minTouchTarget - SIZE.chip) / 2}
+          style={[styles.hint, { backgroundColor: colors.warningTint }]}
+        >
+          <Icon name="cloudAlert" size={18} color={colors.warning} />
+          <Text variant="chip" color={colors.warning} style={styles.label}>
+            {t(`status.${status}`)}
+          </Text>
+          <Icon name="chevronRight" size={16} color={colors.warning} />
+        </Touchable>
+      )}
+      {sheetProps && <SyncActionSheet {...sheetProps} />}
+    </>
   );
 }
 

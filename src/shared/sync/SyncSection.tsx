@@ -1,15 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { isConfirmationStatus, type ConfirmationStatus, type SyncStatus } from '@/services/sync/sync-status';
+import { isConfirmationStatus, type SyncStatus } from '@/services/sync/sync-status';
 import { useObservable, useServices } from '@/shared/hooks/use-services';
 import { useTheme } from '@/shared/theme/theme';
 import { Button } from '@/shared/ui/Button';
 import { Group } from '@/shared/ui/Group';
 import { GroupRow } from '@/shared/ui/GroupRow';
 import type { IconName } from '@/shared/ui/icons';
-import { UploadConfirmationSheet } from './UploadConfirmationSheet';
+import { SyncActionSheet } from './SyncActionSheet';
 import { useLastSyncLabel } from './use-last-sync-label';
+import { useSyncActionSheet } from './use-sync-action-sheet';
 
 const STATUS_ICONS: Record<SyncStatus, IconName> = {
   off: 'cloudOff',
@@ -30,9 +31,7 @@ export function SyncSection(): ReactElement {
   const { sync } = useServices();
   const status = useObservable(sync.status);
   const lastSyncLabel = useLastSyncLabel();
-  // The reason outlives the status, so the sheet keeps its text while it closes.
-  const [sheet, setSheet] = useState<{ reason: ConfirmationStatus; isOpen: boolean } | null>(null);
-  if (sheet?.isOpen && sheet.reason !== status) setSheet({ ...sheet, isOpen: false });
+  const { sheetProps, openSheet } = useSyncActionSheet(status);
 
   const footer = status === 'synced' || status === 'syncing' ? undefined : t(`explanation.${status}`);
   return (
@@ -51,11 +50,9 @@ export function SyncSection(): ReactElement {
             />
           }
         />
-        {isConfirmationStatus(status) && (
-          <Button variant="link" label={t('resume')} onPress={() => setSheet({ reason: status, isOpen: true })} />
-        )}
+        {isConfirmationStatus(status) && <Button variant="link" label={t('resume')} onPress={openSheet} />}
       </Group>
-      {sheet && <UploadConfirmationSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheetProps && <SyncActionSheet {...sheetProps} />}
     </>
   );
 }

@@ -24,7 +24,9 @@ export const en = {
     cloudDataDeleted: 'Sync is paused. Your to-dos are still on this device.',
     updateRequired: 'Some to-dos were changed in a newer version of Hanjul. Update the app to sync them.',
   },
-  hintLabel: '{{status}}. Open sync settings',
+  hintLabel: '{{status}}. Show sync options',
+  ok: 'OK',
+  turnOff: 'Turn off sync',
   resume: 'Resume sync…',
   confirmation: {
     accountChanged: {
@@ -39,7 +41,6 @@ export const en = {
         'Hanjul’s data was deleted from iCloud. Your to-dos are still on this device, and syncing will put them back in iCloud.',
       confirm: 'Upload again',
     },
-    turnOff: 'Turn off sync',
   },
 };
 
@@ -69,7 +70,9 @@ export const ko: typeof en = {
     cloudDataDeleted: '동기화를 잠시 멈췄어요. 할 일은 이 기기에 그대로 있어요.',
     updateRequired: '더 새로운 버전의 한줄에서 바꾼 할 일이 있어요. 앱을 업데이트하면 함께 동기화돼요.',
   },
-  hintLabel: '{{status}}. 동기화 설정 열기',
+  hintLabel: '{{status}}. 동기화 옵션 보기',
+  ok: '확인',
+  turnOff: '동기화 끄기',
   resume: '동기화 다시 시작…',
   confirmation: {
     accountChanged: {
@@ -83,6 +86,5 @@ export const ko: typeof en = {
       message: 'iCloud에서 한줄의 데이터가 삭제됐어요. 동기화하면 이 기기에 남아 있는 할 일을 iCloud에 다시 올려요.',
       confirm: '다시 올리기',
     },
-    turnOff: '동기화 끄기',
   },
 };
