@@ -1,8 +1,9 @@
 import { addDays, type LocalDate } from './calendar';
 import type { Day } from './clock';
+import { memoizeByIdentity } from './memoize';
 import type { Records, Tag, Todo } from './records';
 import { getTagIndex, getTodoTags, hasTag } from './tags';
-import { compareTodos, partitionTodos } from './todo-order';
+import { compareTodos, partitionTodos, type TodoPartition } from './todo-order';
 
 export const UPCOMING_DAY_COUNT = 60;
 
@@ -23,7 +24,7 @@ export interface UpcomingList {
 
 export function getTodayList(todos: Records['todos'], today: Day, pausedIds: PausedIds): TodayList {
   const isDue = (todo: Todo): boolean => todo.dueDate !== null && todo.dueDate <= today.date;
-  const { open, completed } = selectTodos(todos, pausedIds, (todo) => isDue(todo) && isCurrent(todo, today));
+  const { open, completed } = selectTodos(getCurrentTodos(todos)(today), pausedIds, isDue);
   return {
     overdue: open.filter((todo) => todo.dueDate !== today.date),
     dueToday: open.filter((todo) => todo.dueDate === today.date),
@@ -33,9 +34,8 @@ export function getTodayList(todos: Records['todos'], today: Day, pausedIds: Pau
 
 /** A completed to-do stays in its group, after the open ones. */
 export function getUpcomingList(todos: Records['todos'], today: Day, pausedIds: PausedIds): UpcomingList {
-  const isUpcoming = (todo: Todo): boolean =>
-    todo.dueDate === null ? isCurrent(todo, today) : todo.dueDate > today.date;
-  const { open, completed } = selectTodos(todos, pausedIds, isUpcoming);
+  const isUpcoming = (todo: Todo): boolean => todo.dueDate === null || todo.dueDate > today.date;
+  const { open, completed } = selectTodos(getCurrentTodos(todos)(today), pausedIds, isUpcoming);
   const lastDate = addDays(today.date, UPCOMING_DAY_COUNT);
   const todosByDate = new Map<LocalDate, Todo[]>();
   const later: Todo[] = [];
@@ -56,7 +56,7 @@ export function getTagList(
   pausedIds: PausedIds,
 ): { open: Todo[]; completed: Todo[] } {
   const index = getTagIndex(records.tags);
-  return selectTodos(records.todos, pausedIds, (todo) => hasTag(index, todo, tag));
+  return selectTodos(partitionTodos(records.todos), pausedIds, (todo) => hasTag(index, todo, tag));
 }
 
 export function countOpenTodosByTag(records: Pick<Records, 'todos' | 'tags'>): Map<Tag, number> {
@@ -72,18 +72,24 @@ export function countOpenTodos(todos: readonly Todo[]): number {
   return todos.filter((todo) => todo.completedAt === null).length;
 }
 
-/** A completed to-do is current until the end of its due day or of its completion day, whichever is later. */
-function isCurrent({ completedAt, dueDate }: Todo, today: Day): boolean {
-  return completedAt === null || completedAt >= today.startsAt || (dueDate !== null && dueDate >= today.date);
-}
+/**
+ * The open to-dos, and the completed ones until the end of their due day or completion day, whichever is later.
+ * Cached, because Today and Upcoming both need it after every change.
+ */
+const getCurrentTodos = memoizeByIdentity((todos: Records['todos']) =>
+  memoizeByIdentity(({ date, startsAt }: Day): TodoPartition => {
+    const { open, completed } = partitionTodos(todos);
+    const isCurrent = (todo: Todo): boolean => (todo.completedAt ?? 0) >= startsAt || (todo.dueDate ?? '') >= date;
+    return { open, completed: completed.filter(isCurrent) };
+  }),
+);
 
 /** Returns the open and paused to-dos in list order, and the other completed ones with the latest first. */
 function selectTodos(
-  todos: Records['todos'],
+  partition: TodoPartition,
   pausedIds: PausedIds,
   isSelected: (todo: Todo) => boolean,
 ): { open: Todo[]; completed: Todo[] } {
-  const partition = partitionTodos(todos);
   const open = partition.open.filter(isSelected);
   const checked = partition.completed.filter(isSelected);
   const paused = checked.filter((todo) => pausedIds.has(todo.id));

@@ -13,14 +13,17 @@ export function compareTodos(a: Todo, b: Todo): number {
   );
 }
 
+export interface TodoPartition {
+  open: readonly Todo[];
+  completed: readonly Todo[];
+}
+
 /** Splits the live to-dos into the open ones, in list order, and the completed ones. Cached, so not for a `Draft`. */
-export const partitionTodos = memoizeByIdentity(
-  (table: Records['todos']): { open: readonly Todo[]; completed: readonly Todo[] } => {
-    const open: Todo[] = [];
-    const completed: Todo[] = [];
-    for (const todo of table.values()) {
-      if (todo.deletedAt === null) (todo.completedAt === null ? open : completed).push(todo);
-    }
-    return { open: open.sort(compareTodos), completed };
-  },
-);
+export const partitionTodos = memoizeByIdentity((table: Records['todos']): TodoPartition => {
+  const open: Todo[] = [];
+  const completed: Todo[] = [];
+  for (const todo of table.values()) {
+    if (todo.deletedAt === null) (todo.completedAt === null ? open : completed).push(todo);
+  }
+  return { open: open.sort(compareTodos), completed };
+});

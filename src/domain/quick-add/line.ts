@@ -3,13 +3,21 @@ import type { TextRange } from '@/domain/parser';
 /** The text of a one-line field, with what the user has corrected through its chips. */
 export interface Line {
   text: string;
+  /** The end of the last edit, which is where the user types. */
+  cursorIndex: number;
   dismissedRanges: readonly TextRange[];
   /** The phrase whose AM/PM guess is flipped. */
   flippedRange: TextRange | null;
   dismissedDefaults: readonly ('date' | 'tag')[];
 }
 
-export const EMPTY_LINE: Line = { text: '', dismissedRanges: [], flippedRange: null, dismissedDefaults: [] };
+export const EMPTY_LINE: Line = {
+  text: '',
+  cursorIndex: 0,
+  dismissedRanges: [],
+  flippedRange: null,
+  dismissedDefaults: [],
+};
 
 const PHRASE_CONTINUATION = /[\p{L}\p{N}:]/u;
 
@@ -20,9 +28,20 @@ export function editLine(line: Line, text: string): Line {
   return {
     ...line,
     text,
+    cursorIndex: findEditEnd(line.text, text),
     dismissedRanges: line.dismissedRanges.flatMap((range) => moveRange(range) ?? []),
     flippedRange: line.flippedRange && moveRange(line.flippedRange),
   };
+}
+
+function findEditEnd(oldText: string, newText: string): number {
+  let editStart = 0;
+  while (editStart < oldText.length && oldText[editStart] === newText[editStart]) editStart++;
+  const maxSuffixLength = Math.min(oldText.length, newText.length) - editStart;
+  let suffixLength = 0;
+  while (suffixLength < maxSuffixLength && oldText.at(-1 - suffixLength) === newText.at(-1 - suffixLength))
+    suffixLength++;
+  return newText.length - suffixLength;
 }
 
 function findRangeAfterEdit(range: TextRange, oldText: string, newText: string): TextRange | null {

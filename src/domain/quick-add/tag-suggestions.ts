@@ -27,7 +27,7 @@ export interface TagSuggestion {
 export function suggestTags(text: string, cursorIndex: number, tags: readonly Tag[]): TagSuggestion[] {
   const prefix = WORD_BEFORE_CURSOR.exec(text.slice(0, cursorIndex))?.[1];
   if (prefix === undefined) return [];
-  const textBefore = text.slice(0, Math.min(cursorIndex, text.length) - prefix.length);
+  const textBefore = text.slice(0, cursorIndex - prefix.length);
   const textAfter = text.slice(cursorIndex).replace(/^\S*\s?/, '');
   const keystrokes = toKeystrokes(prefix);
   return tags

@@ -39,7 +39,6 @@ export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => fals
   const [line, setLine] = useState(EMPTY_LINE);
   // The field is uncontrolled, so new text means a new field.
   const [replacement, setReplacement] = useState({ count: 0, text: '' });
-  const [cursorIndex, setCursorIndex] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
   const [isSubmitRejected, setIsSubmitRejected] = useState(false);
 
@@ -50,7 +49,6 @@ export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => fals
 
   function replaceText(text: string): void {
     changeText(text);
-    setCursorIndex(text.length);
     setReplacement(({ count }) => ({ count: count + 1, text }));
   }
 
@@ -87,7 +85,7 @@ export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => fals
           contentContainerStyle={styles.chipsContent}
         >
           <Chips line={line} chips={chips} onChangeLine={setLine} onPressPro={() => submitLine(line.text)} />
-          <TagSuggestions text={line.text} cursorIndex={cursorIndex} onSelect={replaceText} />
+          <TagSuggestions text={line.text} cursorIndex={line.cursorIndex} onSelect={replaceText} />
         </ScrollView>
       )}
       {error !== null && <FieldError message={error} />}
@@ -99,7 +97,6 @@ export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => fals
         autoFocus={replacement.count > 0}
         placeholder={placeholder}
         onChangeText={changeText}
-        onSelectionChange={(event) => setCursorIndex(event.nativeEvent.selection.end)}
         onSubmitEditing={(event) => submitLine(event.nativeEvent.text)}
         onPressAdd={() => submitLine(line.text)}
         onFocus={() => setIsFocused(true)}

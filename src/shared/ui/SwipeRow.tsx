@@ -92,12 +92,13 @@ export function SwipeRow({ itemId, actions, children }: Props): ReactElement {
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setOpenItemId(null)}
     >
-      {children}
+      <View style={isOpen && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

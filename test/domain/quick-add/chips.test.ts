@@ -119,3 +119,12 @@ describe('a default', () => {
     expect(getChips(EMPTY_LINE, defaults)).toEqual([]);
   });
 });
+
+it.each([
+  ['milk #a', 'milk #aa', 8],
+  ['milk # today', 'milk #g today', 7],
+  ['milk #gr today', 'milk #g today', 7],
+  ['#호 우유', '#회 우유', 2],
+])('locates the cursor after the edit from "%s" to "%s" at %i', (oldText, newText, expected) => {
+  expect(editLine(createLine(oldText), newText).cursorIndex).toBe(expected);
+});

@@ -89,7 +89,6 @@ it('never writes typed text back to the field', async () => {
 it('completes a tag from a suggestion', async () => {
   await renderApp({ records: { tags: [createTag('groceries')] } });
   await typeLine('milk #gr');
-  fireEvent(getBarField(), 'selectionChange', { nativeEvent: { selection: { start: 8, end: 8 } } });
 
   await press('Use #groceries');
 
