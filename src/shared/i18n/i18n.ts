@@ -7,12 +7,10 @@ import * as format from './messages/format';
 import * as lists from './messages/lists';
 import * as paywall from './messages/paywall';
 import * as quickAdd from './messages/quick-add';
-import * as reminders from './messages/reminders';
 import * as settings from './messages/settings';
 import * as sync from './messages/sync';
 import * as tags from './messages/tags';
 import * as voice from './messages/voice';
-import * as widgets from './messages/widgets';
 
 // Each `ko` has the type of its `en`. That includes the `_one` keys, which Korean needs because Hermes has no
 // `Intl.PluralRules` and i18next then applies the English rule to every language.
@@ -24,12 +22,10 @@ const NAMESPACES = {
   lists,
   paywall,
   quickAdd,
-  reminders,
   settings,
   sync,
   tags,
   voice,
-  widgets,
 };
 
 declare module 'i18next' {
