@@ -13,6 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   workers: 2,
+  fullyParallel: true,
   use: {
     baseURL: BASE_URL,
     viewport: { width: 393, height: 852 },

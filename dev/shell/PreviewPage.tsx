@@ -1,6 +1,11 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useObservable } from '@/shared/hooks/use-services';
+import { ProPanel } from '../pro/ProPanel';
+import { RemindersPanel } from '../reminders/RemindersPanel';
+import { SyncPanel } from '../sync/SyncPanel';
+import { VoicePanel } from '../voice/VoicePanel';
+import { WidgetsPanel } from '../widgets/WidgetsPanel';
 import type { PanelProps } from './controls';
 import { DevicePanel } from './DevicePanel';
 import { DeviceView } from './DeviceView';
@@ -10,9 +15,7 @@ const MIN_PANEL_WINDOW_WIDTH = 900;
 const IPHONE_SIZE = { width: 393, height: 852 };
 const IPAD_SIZE = { width: 1024, height: 768 };
 
-const PANELS = Object.values(
-  import.meta.glob<Record<string, ComponentType<PanelProps>>>(['../*/*Panel.tsx', '!../shell/*'], { eager: true }),
-).flatMap(Object.values);
+const PANELS = [DevicePanel, WidgetsPanel, VoicePanel, RemindersPanel, SyncPanel, ProPanel];
 
 export function PreviewPage({ preview }: PanelProps): ReactElement {
   const options = useObservable(preview.options);
@@ -33,7 +36,6 @@ export function PreviewPage({ preview }: PanelProps): ReactElement {
       )}
       {!fillsWindow && (
         <div className="panel">
-          <DevicePanel preview={preview} />
           {PANELS.map((Panel) => (
             <Panel key={Panel.name} preview={preview} />
           ))}

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: 'screenshots.ts',
+  workers: '100%',
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+});
