@@ -79,7 +79,7 @@ export function SubtaskRow({ subtask, index, subtaskCount, drafts }: Props): Rea
             isAnimating={isAnimating}
             onChange={(done) => commit((records, now) => setSubtaskDone(records, subtask.id, done, now.instant))}
           />
-          <View style={styles.body}>
+          <View style={[styles.body, subtaskCount === 1 && styles.bodyWithoutHandle]}>
             {isRenaming ? (
               <DraftField
                 field={field}
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
   },
   body: { flex: 1 },
+  bodyWithoutHandle: { paddingRight: GROUP_PADDING },
   title: { minHeight: SIZE.minTouchTarget, paddingTop: 10, paddingBottom: 11 },
   handle: { width: SIZE.minTouchTarget, alignItems: 'center', justifyContent: 'center' },
 });
