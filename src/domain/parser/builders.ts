@@ -1,11 +1,13 @@
 // Builds the expressions that both languages need.
 import { createWeekdayRepeat, MAX_REPEAT_INTERVAL } from '@/domain/repeat';
+import type { Condition } from './context';
 import {
   LAST,
   MINUTES_PER_DAY,
   type ClockTime,
   type DateExpression,
   type DayInMonth,
+  type DayPart,
   type Duration,
   type MonthExpression,
   type RepeatExpression,
@@ -21,8 +23,24 @@ export function createDayOffset(days: number): DateExpression {
   return { type: 'offset', days };
 }
 
-export function createDayInMonth(day: DayInMonth, month: MonthExpression = {}): DateExpression {
-  return { type: 'dayInMonth', day, ...month };
+export function createClock(
+  { hour, minute, meridiem }: ClockTime,
+  requires?: Condition,
+  dayPart?: DayPart,
+): TimeExpression {
+  return { type: 'clock', hour, minute, meridiem, requires, dayPart };
+}
+
+export function createMonth(month: number, inYear?: MonthExpression): MonthExpression {
+  return { month, year: inYear?.year, yearOffset: inYear?.yearOffset };
+}
+
+export function createDayInMonth(
+  day: DayInMonth,
+  { month, year, yearOffset, monthOffset }: MonthExpression = {},
+  requires?: Condition,
+): DateExpression {
+  return { type: 'dayInMonth', day, month, year, yearOffset, monthOffset, requires };
 }
 
 export function scaleDuration(
@@ -38,13 +56,12 @@ export function scaleDuration(
 }
 
 export function sumDurations(durations: readonly Duration[]): Duration {
-  const sumField = (field: keyof Duration) => durations.reduce((sum, duration) => sum + (duration[field] ?? 0), 0);
-  return {
-    months: sumField('months'),
-    days: sumField('days'),
-    businessDays: sumField('businessDays'),
-    minutes: sumField('minutes'),
-  };
+  return durations.reduce((a, b) => ({
+    months: (a.months ?? 0) + (b.months ?? 0),
+    days: (a.days ?? 0) + (b.days ?? 0),
+    businessDays: (a.businessDays ?? 0) + (b.businessDays ?? 0),
+    minutes: (a.minutes ?? 0) + (b.minutes ?? 0),
+  }));
 }
 
 /** Returns null if `duration` has hours or minutes. Half a week rounds up to 4 days. */
@@ -64,9 +81,9 @@ export function createTimeOffset({ months, days = 0, businessDays, minutes }: Du
 /** In "3-5pm" and "11-1pm" the end settles AM/PM for the start. */
 export function getRangeStart(start: ClockTime, end: ClockTime): TimeExpression {
   const isSettledByEnd = !start.meridiem && (end.meridiem === 'am' || end.meridiem === 'pm');
-  if (!isSettledByEnd) return { type: 'clock', ...start };
+  if (!isSettledByEnd) return createClock(start);
   const isInSameHalf = start.hour % 12 <= end.hour % 12;
-  return { type: 'clock', ...start, meridiem: isInSameHalf === (end.meridiem === 'am') ? 'am' : 'pm' };
+  return createClock({ ...start, meridiem: isInSameHalf === (end.meridiem === 'am') ? 'am' : 'pm' });
 }
 
 /** Returns the weekdays from `first` to `last`, both included. */

@@ -59,9 +59,17 @@ export function isText({ type }: Token): boolean {
   return type !== 'symbol' && type !== 'tag';
 }
 
-/** Returns whether only tags and punctuation are between the two phrases. */
-export function areAdjacent(tokens: readonly Token[], first: Phrase, second: Phrase): boolean {
-  return !tokens.slice(first.endIndex, second.firstIndex).some(isText);
+function hasTextBetween(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
+  for (let index = startIndex; index < endIndex; index++) {
+    const token = tokens[index];
+    if (token && isText(token)) return true;
+  }
+  return false;
+}
+
+/** Returns whether only tags and punctuation are between the two phrases, which may be in either order. */
+export function areAdjacent(tokens: readonly Token[], a: Phrase, b: Phrase): boolean {
+  return !hasTextBetween(tokens, Math.min(a.endIndex, b.endIndex), Math.max(a.firstIndex, b.firstIndex));
 }
 
 /** Returns the text of `tokens[index]` together with the syllables that are attached to it in `direction`. */
@@ -80,8 +88,8 @@ function readWord(tokens: readonly Token[], index: number, direction: 1 | -1): s
 }
 
 function getContext(tokens: readonly Token[], phrase: Phrase, previous?: Phrase, next?: Phrase): Context {
-  const hasTextBefore = tokens.slice(previous?.endIndex ?? 0, phrase.firstIndex).some(isText);
-  const hasTextAfter = tokens.slice(phrase.endIndex, next?.firstIndex).some(isText);
+  const hasTextBefore = hasTextBetween(tokens, previous?.endIndex ?? 0, phrase.firstIndex);
+  const hasTextAfter = hasTextBetween(tokens, phrase.endIndex, next?.firstIndex ?? tokens.length);
   const nextWord = readWord(tokens, phrase.endIndex, 1);
   return {
     hasMarker: phrase.hasMarker ?? false,

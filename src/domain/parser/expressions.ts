@@ -1,6 +1,8 @@
-// What the rules of both languages produce and the resolver reads. Nothing here depends on the current date.
+// What the rules of both languages produce and the resolver reads. No expression depends on the current date.
+import type { LocalDate } from '@/domain/calendar';
 import type { Repeat } from '@/domain/repeat';
 import type { Condition } from './context';
+import type { TextRange } from './types';
 
 export type DayPart = 'dawn' | 'morning' | 'midday' | 'afternoon' | 'evening' | 'night';
 
@@ -77,5 +79,11 @@ export type Meaning = {
 
 export const EXCLUDED: Meaning = { kind: 'excluded' };
 
-/** `firstIndex` and `endIndex` (exclusive) are token indices. */
-export type Phrase = Meaning & { firstIndex: number; endIndex: number; start: number; end: number };
+export type Phrase = Meaning &
+  TextRange & {
+    /** Token indices. `endIndex` is exclusive. */
+    firstIndex: number;
+    endIndex: number;
+    /** Set on a date phrase after recognition. */
+    resolvedDate: LocalDate | null;
+  };

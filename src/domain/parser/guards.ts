@@ -1,3 +1,4 @@
+import { createMatcher } from './matching/matcher';
 import { literal, type Guard, type Pattern } from './pattern';
 
 /** A `distance` that reaches back to the verb of a clause. */
@@ -13,14 +14,19 @@ export const wordEnd: Guard = (tokens, index) => {
 };
 
 export function before(next: string | Pattern<unknown>): Guard {
-  const pattern = typeof next === 'string' ? literal(next) : next;
-  return (tokens, index) => pattern.match(tokens, index).length > 0;
+  const matcher = createMatcher<unknown>(typeof next === 'string' ? literal(next) : next);
+  return (tokens, index) => matcher(tokens, index) !== undefined;
 }
 
 /** Holds if one of `words` is among the last `distance` tokens. */
 export function after(words: string, distance = 1): Guard {
   const wordSet = new Set(words.split('|'));
-  return (tokens, index) => tokens.slice(Math.max(0, index - distance), index).some(({ text }) => wordSet.has(text));
+  return (tokens, index) => {
+    for (let position = Math.max(0, index - distance); position < index; position++) {
+      if (wordSet.has(tokens[position]?.text ?? '')) return true;
+    }
+    return false;
+  };
 }
 
 function negate(guard: Guard): Guard {

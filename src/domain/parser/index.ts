@@ -1,13 +1,14 @@
 // line → tokens → phrases (english/, korean/) → one date, time and repeat → schedule (resolver/) and title
-import { createDate, type LocalDate } from '@/domain/calendar';
+import { createDate } from '@/domain/calendar';
 import { getTagKey, truncateTagName } from '@/domain/tag-name';
 import { filterByContext } from './context';
 import { englishGrammar } from './english/grammar';
-import type { Phrase } from './expressions';
+import type { DayPart, Phrase } from './expressions';
 import { koreanGrammar } from './korean/grammar';
+import { createMatcher } from './matching/matcher';
 import { oneOf } from './pattern';
 import { resolveDate } from './resolver/dates';
-import { resolveSchedule, type ScheduleExpression } from './resolver/schedule';
+import { resolveSchedule, type ScheduleParts } from './resolver/schedule';
 import { scanPhrases } from './scanner';
 import { selectPhrases, type Selection } from './selection';
 import { buildTitle } from './title';
@@ -17,37 +18,42 @@ import { MAX_LINE_LENGTH, type ParseOptions, type ParseResult, type Span, type T
 export { MAX_LINE_LENGTH } from './types';
 export type { ParseOptions, ParseResult, Span, TextRange } from './types';
 
-const GRAMMARS = { auto: oneOf(englishGrammar, koreanGrammar), en: englishGrammar, ko: koreanGrammar };
-
-function excludeInvalidDate(phrase: Phrase, today: LocalDate, weekStart: number): Phrase {
-  const isInvalid = phrase.kind === 'date' && resolveDate(phrase.expression, today, weekStart) === null;
-  return isInvalid ? { ...phrase, kind: 'excluded', expression: undefined } : phrase;
-}
+const MATCHERS = {
+  auto: createMatcher(oneOf(englishGrammar, koreanGrammar)),
+  en: createMatcher(englishGrammar),
+  ko: createMatcher(koreanGrammar),
+};
 
 /** Keeps the first spelling of each tag. */
-function getTagNames(text: string, tags: readonly TextRange[]): string[] {
-  const namesByKey = new Map<string, string>();
-  for (const { start, end } of tags) {
+function getTagNames(text: string, spans: readonly Span[]): string[] {
+  const names: string[] = [];
+  const keys = new Set<string>();
+  for (const { start, end, kind } of spans) {
+    if (kind !== 'tag') continue;
     const name = truncateTagName(text.slice(start + 1, end));
     const key = getTagKey(name);
-    if (!namesByKey.has(key)) namesByKey.set(key, name);
+    if (!keys.has(key)) names.push(name);
+    keys.add(key);
   }
-  return [...namesByKey.values()];
+  return names;
 }
 
-function getScheduleExpression(
-  { date, time, dayPart, repeat }: Selection,
-  hasDismissedTime: boolean,
-): ScheduleExpression {
+function getSpans({ date, time, dayPart, repeat }: Selection, tags: readonly TextRange[]): Span[] {
+  const spans = tags.map(({ start, end }): Span => ({ start, end, kind: 'tag' }));
+  for (const phrase of [date, repeat, dayPart, time]) {
+    if (phrase) spans.push({ start: phrase.start, end: phrase.end, kind: phrase.kind });
+  }
+  return spans.length > 1 ? spans.sort((a, b) => a.start - b.start) : spans;
+}
+
+function getDayPart({ date, time, dayPart, repeat }: Selection, hasDismissedTime: boolean): DayPart | undefined {
   // With "at 8" dismissed from "tonight at 8", "tonight" must not bring a time chip back.
-  const impliedDayPart =
-    hasDismissedTime && !time ? undefined : (date?.expression.dayPart ?? repeat?.expression.dayPart);
-  return {
-    date: date?.expression,
-    time: time?.expression,
-    dayPart: dayPart?.expression.dayPart ?? impliedDayPart,
-    repeat: repeat?.expression,
-  };
+  if (hasDismissedTime && !time && !dayPart) return undefined;
+  return dayPart?.expression.dayPart ?? date?.expression.dayPart ?? repeat?.expression.dayPart;
+}
+
+function overlapsAny({ start, end }: TextRange, ranges: readonly TextRange[] | undefined): boolean {
+  return ranges?.some((range) => range.start < end && start < range.end) ?? false;
 }
 
 /** Reads the date, time, repeat and tags of one line. A line over `MAX_LINE_LENGTH` comes back unparsed. */
@@ -55,30 +61,32 @@ export function parseLine(text: string, options: ParseOptions): ParseResult {
   if (text.length > MAX_LINE_LENGTH) {
     return { title: text, date: null, time: null, ambiguous: false, tags: [], repeat: null, spans: [] };
   }
-  const { now, language, weekStart, dismissedRanges = [] } = options;
+  const { now, language, weekStart, dismissedRanges } = options;
   const today = createDate(now.getFullYear(), now.getMonth() + 1, now.getDate());
-  const isDismissed = ({ start, end }: TextRange) =>
-    dismissedRanges.some((range) => range.start < end && start < range.end);
+  const tokens = tokenize(text);
+
+  const phrases = filterByContext(tokens, scanPhrases(MATCHERS[language], tokens)).map((phrase): Phrase => {
+    if (phrase.kind !== 'date') return phrase;
+    phrase.resolvedDate = resolveDate(phrase.expression, today, weekStart);
+    return phrase.resolvedDate ? phrase : { ...phrase, kind: 'excluded', expression: undefined };
+  });
 
   // Dismissals apply after recognition, so a dismissed phrase neither splits nor changes how its neighbours are read.
-  const tokens = tokenize(text);
-  const phrases = filterByContext(tokens, scanPhrases(GRAMMARS[language], tokens)).map((phrase) =>
-    excludeInvalidDate(phrase, today, weekStart),
-  );
+  const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
   const selection = selectPhrases(tokens, phrases, isDismissed);
   const hasDismissedTime = phrases.some((phrase) => phrase.kind === 'time' && isDismissed(phrase));
-  const tags = tokens.filter((token) => token.type === 'tag' && !isDismissed(token));
+  const spans = getSpans(
+    selection,
+    tokens.filter((token) => token.type === 'tag' && !isDismissed(token)),
+  );
 
-  const spans: Span[] = [selection.date, selection.time, selection.dayPart, selection.repeat]
-    .filter((phrase) => phrase !== undefined)
-    .map(({ start, end, kind }) => ({ start, end, kind }));
-  for (const { start, end } of tags) spans.push({ start, end, kind: 'tag' });
-  spans.sort((a, b) => a.start - b.start);
-
-  return {
-    title: buildTitle(text, spans),
-    ...resolveSchedule(getScheduleExpression(selection, hasDismissedTime), today, options),
-    tags: getTagNames(text, tags),
-    spans,
+  const parts: ScheduleParts = {
+    namedDate: selection.date?.resolvedDate,
+    isBareWeekday: selection.date?.expression.type === 'weekday' && !selection.date.expression.modifier,
+    time: selection.time?.expression,
+    dayPart: getDayPart(selection, hasDismissedTime),
+    repeat: selection.repeat?.expression,
   };
+  const { date, time, ambiguous, repeat } = resolveSchedule(parts, today, options);
+  return { title: buildTitle(text, spans), date, time, ambiguous, tags: getTagNames(text, spans), repeat, spans };
 }

@@ -1,9 +1,9 @@
 // Dates and times in digits, which both languages share.
-import { createDayInMonth } from './builders';
-import { createWordSet, isMarkedOrBesidePhrase, type Context } from './context';
+import { createClock, createDayInMonth } from './builders';
+import { createWordSet, isMarkedOrBesidePhrase, type Condition, type Context } from './context';
 import type { ClockTime, DateExpression, TimeExpression } from './expressions';
 import { before, noSpace } from './guards';
-import { digits, lexicon, oneOf, optional, rule, type Pattern } from './pattern';
+import { digits, lexicon, oneOf, optional, rule, sequence, type Pattern } from './pattern';
 
 /** Words before or after a number that make it a label or a quantity. */
 const LABELS = createWordSet(
@@ -52,10 +52,9 @@ const dayOrMonth = digits((text) => (text.length <= 2 ? Number(text) : null));
 const separator = lexicon({ '/': '/', '-': '-', '.': '.' });
 
 /** The day is first only when the first number cannot be a month. */
-function createMonthAndDay(first: number, second: number, year?: number): DateExpression {
-  return first > 12
-    ? createDayInMonth(first, { month: second, year })
-    : createDayInMonth(second, { month: first, year });
+function createMonthAndDay(first: number, second: number, year?: number, requires?: Condition): DateExpression {
+  const [month, day] = first > 12 ? [second, first] : [first, second];
+  return createDayInMonth(day, { month, year }, requires);
 }
 
 /** 12/24, 24/12 */
@@ -67,7 +66,7 @@ const monthAndDay = rule([integer(1, 31), noSpace, '/', noSpace, dayOrMonth], (f
     if (isIdiom) return context.hasMarker && context.endsLine;
     return !isFraction || isMarkedOrBesidePhrase(context) || context.startsLine || !isBeforeEnglishNoun(context);
   };
-  return { ...createMonthAndDay(first, second), requires };
+  return createMonthAndDay(first, second, undefined, requires);
 });
 
 /** 12/24/28, 24.12.2028. With a short year, dots and hyphens are more often a version or a code. */
@@ -80,7 +79,7 @@ const yearLast = oneOf(
 
 /** 18:45, 18:45:00 */
 export const colonClock = rule(
-  [digitHour, noSpace, ':', noSpace, twoDigitMinute, optional(rule([noSpace, ':', noSpace, twoDigitMinute], Number))],
+  [digitHour, noSpace, ':', noSpace, twoDigitMinute, optional(sequence(noSpace, ':', noSpace, twoDigitMinute))],
   (clock, minute): ClockTime => ({ ...clock, minute }),
 );
 
@@ -99,5 +98,5 @@ export const colonTime = rule([colonClock], (clock): TimeExpression => {
   const isUsual = clock.minute % 5 === 0 || clock.minute === 59 || clock.hour > 12 || clock.meridiem === '24h';
   const requires = (context: Context) =>
     isMarkedOrBesidePhrase(context) || ((isUsual || context.startsLine) && !isQuantity(context));
-  return { type: 'clock', ...clock, requires };
+  return createClock(clock, requires);
 });

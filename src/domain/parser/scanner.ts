@@ -1,14 +1,12 @@
 // Finds the longest phrase at each word, from left to right.
 import type { Meaning, Phrase } from './expressions';
-import type { Pattern } from './pattern';
+import type { Match, Matcher } from './matching/matcher';
 import type { Token } from './tokenizer';
 
 /** Symbols that make one word of what is on both sides: `2.4.1`, `555-0134`, `notes_today`. */
 const INFIX_SYMBOLS = new Set("./\\-_:'@&+=*^~#");
 /** Symbols that make a quantity or a name of what they touch: `$5`, `5%`. */
 const AFFIX_SYMBOLS = new Set('$€£₩%°#_/\\');
-/** "내일오후3시" is two phrases with no space between them. */
-const MAX_JOINED_PHRASE_COUNT = 4;
 
 function isAlphanumeric(token: Token | undefined): token is Token {
   return token !== undefined && token.type !== 'symbol' && token.type !== 'tag';
@@ -42,40 +40,55 @@ function endsWord(tokens: readonly Token[], endIndex: number): boolean {
 }
 
 /** A date that needs support from its context ("일", "2.5") is more likely the rest of an ordinary word. */
-function isJoinable({ kind, expression }: Phrase): boolean {
+function isJoinable({ kind, expression }: Meaning): boolean {
   return kind === 'time' || !expression?.requires;
 }
 
-/** Returns the longest phrase at `index` that ends a word, or that reaches a word's end through further phrases. */
-function readPhrases(grammar: Pattern<Meaning>, tokens: readonly Token[], index: number, maxCount: number): Phrase[] {
-  const matches = grammar.match(tokens, index);
-  if (matches.length === 0) return [];
-  let failedEnd = -1;
-  for (const { value, end } of [...matches].sort((a, b) => b.end - a.end)) {
-    if (end === failedEnd) continue;
-    const phrase = {
-      ...value,
-      firstIndex: index,
-      endIndex: end,
-      start: tokens[index]?.start ?? 0,
-      end: tokens[end - 1]?.end ?? 0,
-    };
-    if (endsWord(tokens, end)) return [phrase];
-    const canJoin = maxCount > 1 && (tokens[end - 1]?.type !== 'number' || tokens[end]?.text === '@');
-    const joinedPhrases = canJoin ? readPhrases(grammar, tokens, end, maxCount - 1) : [];
-    if (joinedPhrases.length > 0 && joinedPhrases.every(isJoinable)) return [phrase, ...joinedPhrases];
-    failedEnd = end;
-  }
-  return [];
+/** Returns the phrase that is joined to the end of `match` with no space, as 3시 is to 내일 in "내일3시". */
+function findJoinedMatch(
+  matcher: Matcher<Meaning>,
+  tokens: readonly Token[],
+  { end }: Match<Meaning>,
+): Match<Meaning> | undefined {
+  // In "June 5pm" the 5 is not the end of a date.
+  if (tokens[end - 1]?.type === 'number' && tokens[end]?.text !== '@') return undefined;
+  const match = matcher(tokens, end);
+  return match && isJoinable(match.value) ? match : undefined;
 }
 
-export function scanPhrases(grammar: Pattern<Meaning>, tokens: readonly Token[]): Phrase[] {
+function createPhrase(tokens: readonly Token[], firstIndex: number, { value, end: endIndex }: Match<Meaning>): Phrase {
+  const { kind, expression, hasMarker, isEndDate } = value;
+  const start = tokens[firstIndex]?.start ?? 0;
+  const end = tokens[endIndex - 1]?.end ?? 0;
+  return { kind, expression, hasMarker, isEndDate, firstIndex, endIndex, start, end, resolvedDate: null } as Phrase;
+}
+
+/** Appends the phrases from `start` to the end of a word, if there are any. Returns the index at which to go on. */
+function readPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[], start: number, phrases: Phrase[]): number {
+  const phraseCount = phrases.length;
+  let index = start;
+  let match = matcher(tokens, index);
+  while (match) {
+    if (endsWord(tokens, match.end)) {
+      phrases.push(createPhrase(tokens, index, match));
+      return match.end;
+    }
+    const joinedMatch = findJoinedMatch(matcher, tokens, match);
+    if (joinedMatch) {
+      phrases.push(createPhrase(tokens, index, match));
+      index = match.end;
+    }
+    // A shorter match may end a word: 3시 in "3시 반찬".
+    match = joinedMatch ?? matcher(tokens, index, match.end - 1);
+  }
+  phrases.length = phraseCount;
+  return index + 1;
+}
+
+export function scanPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[]): Phrase[] {
   const phrases: Phrase[] = [];
   let index = 0;
-  while (index < tokens.length) {
-    const found = startsWord(tokens, index) ? readPhrases(grammar, tokens, index, MAX_JOINED_PHRASE_COUNT) : [];
-    phrases.push(...found);
-    index = found.at(-1)?.endIndex ?? index + 1;
-  }
+  while (index < tokens.length)
+    index = startsWord(tokens, index) ? readPhrases(matcher, tokens, index, phrases) : index + 1;
   return phrases;
 }

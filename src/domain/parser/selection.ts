@@ -13,7 +13,7 @@ export interface Selection {
   dayPart?: PhraseOf<'time'>;
 }
 
-/** The first and last tokens that are neither punctuation, nor a tag, nor part of a phrase. */
+/** Returns the indices of the first and last tokens that are neither punctuation, nor a tag, nor part of a phrase. */
 function getTitleBounds(tokens: readonly Token[], phrases: readonly Phrase[]): { first: number; last: number } {
   const isTitleToken = tokens.map(isText);
   for (const { kind, firstIndex, endIndex } of phrases) {
@@ -23,21 +23,26 @@ function getTitleBounds(tokens: readonly Token[], phrases: readonly Phrase[]): {
 }
 
 /** In "yesterday at 3pm" and "Feb 30 at 9" the time belongs to the excluded phrase, not to today. */
-function getExcludedTimes(tokens: readonly Token[], phrases: readonly Phrase[]): Set<Phrase> {
-  const excludedTimes = new Set<Phrase>();
-  const isExcluded = (phrase: Phrase) => phrase.kind === 'excluded' || excludedTimes.has(phrase);
-  phrases.forEach((phrase, index) => {
-    if (phrase.kind !== 'time' || phrase.expression.type === 'offset') return;
-    const previous = phrases[index - 1];
-    const next = phrases[index + 1];
-    if (next && !isExcluded(next) && next.kind !== 'time' && areAdjacent(tokens, phrase, next)) return;
-    if (previous && areAdjacent(tokens, previous, phrase)) {
-      if (isExcluded(previous)) excludedTimes.add(phrase);
-    } else if (next && isExcluded(next) && areAdjacent(tokens, phrase, next)) {
-      excludedTimes.add(phrase);
-    }
-  });
-  return excludedTimes;
+function belongsToExcludedPhrase(tokens: readonly Token[], phrases: readonly Phrase[], index: number): boolean {
+  const previousKind = findAdjacentDayKind(tokens, phrases, index, -1);
+  const nextKind = findAdjacentDayKind(tokens, phrases, index, 1);
+  return (previousKind ?? nextKind) === 'excluded' && (nextKind ?? previousKind) === 'excluded';
+}
+
+/** Returns the kind of the phrase that adjoins a time in `direction`, looking past one more time: "morning at 9". */
+function findAdjacentDayKind(
+  tokens: readonly Token[],
+  phrases: readonly Phrase[],
+  index: number,
+  direction: 1 | -1,
+): Phrase['kind'] | undefined {
+  for (let distance = 1; distance <= 2; distance++) {
+    const phrase = phrases[index + (distance - 1) * direction];
+    const neighbour = phrases[index + distance * direction];
+    if (!phrase || !neighbour || !areAdjacent(tokens, phrase, neighbour)) return undefined;
+    if (neighbour.kind !== 'time') return neighbour.kind;
+  }
+  return undefined;
 }
 
 export function selectPhrases(
@@ -45,30 +50,35 @@ export function selectPhrases(
   phrases: readonly Phrase[],
   isDismissed: (phrase: Phrase) => boolean,
 ): Selection {
-  const title = getTitleBounds(tokens, phrases);
-  const excludedTimes = getExcludedTimes(tokens, phrases);
-  const candidates = phrases.filter((phrase) => !isDismissed(phrase) && !excludedTimes.has(phrase));
-
   /** The phrase that ends the line wins, then the one that starts it, then the last. */
   function chooseWinner<Candidate extends Phrase>(rivals: Candidate[]): Candidate | undefined {
     const first = rivals[0];
-    const last = rivals.at(-1);
-    if (!first || !last || last.firstIndex > title.last) return last;
-    return first.firstIndex < title.first ? first : last;
+    const last = rivals[rivals.length - 1];
+    if (!first || !last || first === last) return last;
+    const title = getTitleBounds(tokens, phrases);
+    return last.firstIndex < title.last && first.firstIndex < title.first ? first : last;
   }
 
-  const repeat = chooseWinner(candidates.filter((phrase) => phrase.kind === 'repeat'));
-  const dates = candidates.filter((phrase) => phrase.kind === 'date').filter(({ isEndDate }) => !(repeat && isEndDate));
-  const times = candidates.filter((phrase) => phrase.kind === 'time');
-  const time = chooseWinner(times.filter(({ expression }) => expression.type !== 'dayPart'));
-  const dayPart = chooseWinner(times.filter(({ expression }) => expression.type === 'dayPart'));
-  const date = chooseWinner(dates);
+  const dates: PhraseOf<'date'>[] = [];
+  const repeats: PhraseOf<'repeat'>[] = [];
+  const times: PhraseOf<'time'>[] = [];
+  const dayParts: PhraseOf<'time'>[] = [];
+  phrases.forEach((phrase, index) => {
+    if (phrase.kind === 'excluded' || isDismissed(phrase)) return;
+    if (phrase.kind === 'date') dates.push(phrase);
+    else if (phrase.kind === 'repeat') repeats.push(phrase);
+    else if (phrase.expression.type === 'offset') times.push(phrase);
+    else if (!belongsToExcludedPhrase(tokens, phrases, index))
+      (phrase.expression.type === 'clock' ? times : dayParts).push(phrase);
+  });
+
+  const repeat = chooseWinner(repeats);
+  const date = chooseWinner(repeat ? dates.filter(({ isEndDate }) => !isEndDate) : dates);
+  const time = chooseWinner(times);
+  const dayPart = time?.expression.dayPart ? undefined : chooseWinner(dayParts);
+  if (time?.expression.type !== 'offset') return { date, repeat, time, dayPart };
 
   // "In 2 hours" names a day too, so it competes with the date.
-  if (time?.expression.type === 'offset') {
-    const isDateWinner = date && chooseWinner([date, time].sort((a, b) => a.start - b.start)) === date;
-    return isDateWinner ? { date, repeat, dayPart } : { repeat, time };
-  }
-  const hasOwnDayPart = time?.expression.dayPart !== undefined;
-  return { date, repeat, time, dayPart: hasOwnDayPart ? undefined : dayPart };
+  const isDateWinner = date && chooseWinner(date.start < time.start ? [date, time] : [time, date]) === date;
+  return isDateWinner ? { date, repeat, dayPart } : { repeat, time };
 }

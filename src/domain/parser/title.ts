@@ -46,7 +46,7 @@ function trimFinalPunctuation(title: string): string {
 }
 
 function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** `spans` must be in text order. With no spans, only the white space changes. */

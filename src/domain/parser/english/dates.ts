@@ -2,7 +2,7 @@ import { createDateOffset, createDayInMonth, createDayOffset, scaleDuration } fr
 import { createWordSet, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression } from '@/domain/parser/expressions';
 import { before, noSpace, notBefore } from '@/domain/parser/guards';
-import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, offset, unit } from './durations';
 import { calendarDate, holiday, yearOffset } from './months';
 import {
@@ -39,7 +39,7 @@ function isWeekdayAndNotWord(context: Context): boolean {
 
 /** Thursday, this Thu, next Thursday */
 const namedWeekday = oneOf<DateExpression>(
-  rule([oneOf(fullWeekday, shortWeekday, rule([shortWeekday, noSpace, '.'], Number))], (day) => ({
+  rule([oneOf(fullWeekday, shortWeekday, sequence(shortWeekday, noSpace, '.'))], (day) => ({
     type: 'weekday',
     weekday: day,
   })),
@@ -139,14 +139,15 @@ function isNotOrdinalOfNoun({ nextWord }: Context): boolean {
   return !ORDERED_NOUNS.has(nextWord);
 }
 
+const weekdayNote = oneOf(sequence('[,]', weekday), sequence('(', weekday, ')'));
+
 /** Fri, Jan 22; Friday the 22nd; Jan 22 (Fri); tomorrow, Jan 12. The date decides. */
 const dateWithWeekday = oneOf<DateExpression>(
   rule([oneOf(namedWeekday, relativeDay), '[,]', calendarDate], (_day, date) => ({
     ...date,
     requires: isNotOrdinalOfNoun,
   })),
-  rule([oneOf(calendarDate, relativeDay), '[,]', weekday], (date) => ({ ...date, requires: undefined })),
-  rule([oneOf(calendarDate, relativeDay), '(', weekday, ')'], (date) => ({ ...date, requires: undefined })),
+  rule([oneOf(calendarDate, relativeDay), weekdayNote], (date) => ({ ...date, requires: undefined })),
 );
 
 const singleDay = oneOf(
@@ -161,10 +162,7 @@ const singleDay = oneOf(
 );
 
 const anchorDay = oneOf(relativeDay, namedWeekday, calendarDate, holiday);
-const distance = oneOf(
-  duration,
-  rule(['[the]', unit], (value) => value),
-);
+const distance = oneOf(duration, sequence('[the]', unit));
 
 /** in 4 days, a week from Friday, 2 days before Christmas, a week tomorrow */
 const dayOffset = oneOf(
@@ -185,10 +183,10 @@ export const dateRange = oneOf(
 /** EOD, end of day Friday, first thing tomorrow, the morning of the 5th */
 const partOfDay = oneOf<DateExpression>(
   rule(
-    [END_OF_DAY, optional(rule(['[on]', anchorDay], (date) => date))],
+    [END_OF_DAY, optional(sequence('[on]', anchorDay))],
     (date) => date ?? { ...createDayOffset(0), requires: endsClause },
   ),
-  rule([anchorDay, '[by]', END_OF_DAY], (date) => date),
+  sequence(anchorDay, '[by]', END_OF_DAY),
   rule(['first thing', '[on]', anchorDay], (date) => ({ ...date, dayPart: 'morning' })),
   rule(['[in]', '[the]', dayPart, 'of', anchorDay], (part, date) => ({ ...date, dayPart: part })),
 );

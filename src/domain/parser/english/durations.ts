@@ -2,7 +2,7 @@ import { scaleDuration, sumDurations } from '@/domain/parser/builders';
 import type { Duration } from '@/domain/parser/expressions';
 import { CLAUSE_LENGTH, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { decimal, integer, twoDigitMinute } from '@/domain/parser/numeric';
-import { lexicon, list, oneOf, rule } from '@/domain/parser/pattern';
+import { lexicon, list, oneOf, rule, sequence } from '@/domain/parser/pattern';
 import { numberWord } from './numbers';
 
 export const unit = lexicon<Duration>({
@@ -53,16 +53,7 @@ const amountAndUnit = oneOf(
 );
 
 /** 4 days, half an hour, 2 weeks and 3 days, 1h30 */
-export const duration = rule(
-  [
-    list(
-      amountAndUnit,
-      rule(['[and|,|, and]', amountAndUnit], (part) => part),
-      3,
-    ),
-  ],
-  sumDurations,
-);
+export const duration = rule([list(amountAndUnit, '[and|,|, and]', 3)], sumDurations);
 
 // In "hand in 2 weeks notice" and "fit in 20 minutes of yoga" the duration is not an offset.
 const notAfterPhrasalVerb = notAfter('put|fit|squeeze|hand|get|pack');
@@ -72,17 +63,14 @@ const notBeforeNoun = notBefore(
 
 /** in 4 days, in 2 weeks' time, 10 minutes from now, 4 days later */
 export const offset = oneOf(
-  rule(
-    [
-      notAfterPhrasalVerb,
-      'in|within|after|in the next|within the next',
-      '[about|around|roughly|approx|approximately|exactly|like|just|another|~]',
-      duration,
-      "[time|'s time|' time|from now|or so]",
-      notBeforeNoun,
-    ],
-    (value) => value,
+  sequence(
+    notAfterPhrasalVerb,
+    'in|within|after|in the next|within the next',
+    '[about|around|roughly|approx|approximately|exactly|like|just|another|~]',
+    duration,
+    "[time|'s time|' time|from now|or so]",
+    notBeforeNoun,
   ),
-  rule(['[about|around]', duration, 'from now|from right now|later|hence'], (value) => value),
+  sequence('[about|around]', duration, 'from now|from right now|later|hence'),
   lexicon<Duration>({ 'within the hour|in the next hour|within the next hour': { minutes: 60 } }),
 );

@@ -34,11 +34,10 @@ const pastDate = oneOf(
   rule([duration, 'ago'], exclude),
 );
 
-/** the Friday meeting, my 3pm, tomorrow's agenda, notes from Monday */
+/** the Friday meeting, my 3pm, think about tomorrow */
 const modifierOfNoun = oneOf(
   rule(['the|my|our|your|their|his', notBefore(homonymWeekday), oneOf<unknown>(date, time)], exclude),
   rule(['a|an', oneOf<unknown>(weekday, time), beforeNoun], exclude),
-  rule([date, optional(dayPart), "'s"], exclude),
   rule(['about|re|regarding|of|after|except|not', date], exclude),
 );
 

@@ -1,13 +1,13 @@
 // Adds the prepositions, which leave the title with their phrase.
 import { addCondition, isBesidePhrase, type Context } from '@/domain/parser/context';
-import type { DateExpression, Meaning } from '@/domain/parser/expressions';
+import { EXCLUDED, type DateExpression, type Meaning } from '@/domain/parser/expressions';
 import { after, notBefore } from '@/domain/parser/guards';
 import { lexicon, literal, oneOf, optional, rule } from '@/domain/parser/pattern';
 import { date, dateRange, relativeDay } from './dates';
 import { exclusion } from './exclusions';
 import { repeat } from './repeats';
 import { time } from './times';
-import { endsClause } from './words';
+import { dayPart, endsClause } from './words';
 
 /** A `general` preposition comes before any noun, so it does not show that an ambiguous word is a date or time. */
 type Preposition = 'temporal' | 'general' | 'until' | 'from';
@@ -44,14 +44,24 @@ function qualifyDate(preposition: Preposition | undefined, expression: DateExpre
   return preposition === 'from' && couldBePast ? addCondition(expression, isBesidePhrase) : expression;
 }
 
+/** Friday's agenda, tomorrow morning's slides */
+const possessive = rule([optional(dayPart), "'s"], () => true);
+
 const datePhrase = oneOf<Meaning>(
   rule(['[from|on]', dateRange], (expression) => ({ kind: 'date', expression })),
-  rule([notBefore(particleOfVerb), optional(datePreposition), date], (preposition, expression) => ({
-    kind: 'date',
-    expression: qualifyDate(preposition, expression),
-    hasMarker: preposition !== undefined && preposition !== 'general',
-    isEndDate: preposition === 'until',
-  })),
+  rule(
+    [notBefore(particleOfVerb), optional(datePreposition), date, optional(possessive)],
+    (preposition, expression, isPossessive) => {
+      if (isPossessive) return EXCLUDED;
+      const hasMarker = preposition !== undefined && preposition !== 'general';
+      return {
+        kind: 'date',
+        expression: qualifyDate(preposition, expression),
+        hasMarker,
+        isEndDate: preposition === 'until',
+      };
+    },
+  ),
 );
 
 const timePhrase = rule([optional(timePreposition), time], (preposition, expression): Meaning => ({

@@ -1,10 +1,10 @@
 // Dates within a month.
-import { createDayInMonth } from '@/domain/parser/builders';
+import { createDayInMonth, createMonth } from '@/domain/parser/builders';
 import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
 import { noSpace, notBefore, wordEnd } from '@/domain/parser/guards';
 import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
-import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
 import { DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
 
@@ -12,7 +12,7 @@ const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show
 const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
 
 const notBeforeTime = notBefore("am|pm|a.m|p.m|oclock|o'clock");
-const notBeforeClock = notBefore(rule([noSpace, ':|.', noSpace, integer(0, 59)], Number));
+const notBeforeClock = notBefore(sequence(noSpace, ':|.', noSpace, integer(0, 59)));
 
 export const yearOffset = lexicon({ 'this year|the year': 0, 'next year': 1 });
 
@@ -32,17 +32,14 @@ export const relativeMonth = lexicon<MonthExpression>({
   'the month after next|month after next': { monthOffset: 2 },
 });
 
-const namedMonth = rule(['[this|next]', monthName, optional(year)], (month, inYear): MonthExpression => ({
-  month,
-  ...inYear,
-}));
+const namedMonth = rule(['[this|next]', monthName, optional(year)], createMonth);
 const anyMonth = oneOf(relativeMonth, namedMonth);
 
-const dayInDigits = rule([integer(0, 99), notBeforeTime, notBeforeClock], Number);
+const dayInDigits = sequence(integer(0, 99), notBeforeTime, notBeforeClock);
 const dayNumber = oneOf(dayInDigits, ordinalInDigits);
-const dayInWords = oneOf(ordinalWord, rule([numberWord, notBeforeTime], Number));
+const dayInWords = oneOf(ordinalWord, sequence(numberWord, notBeforeTime));
 const notBeforeCountedNoun = notBefore('thing|aid|times|dollars|pounds|euros|bucks|quid|more|%');
-const rangeEnd = optional(rule([RANGE_WORDS, '[the]', dayNumber], Number));
+const rangeEnd = optional(sequence(RANGE_WORDS, '[the]', dayNumber));
 
 export const nthWeekday = rule(
   [oneOf(ordinal, lexicon({ 'last|final': LAST })), weekday],
@@ -63,22 +60,18 @@ function isMonthAndNotPerson(context: Context): boolean {
 /** Dec 24, December the 24th, Dec 24 2028, Dec 24-26 */
 const monthThenDay = rule(
   ['[this|next]', monthName, '[the|-|/]', dayNumber, notBeforeCountedNoun, rangeEnd, optional(year)],
-  (month, day, _end, inYear): DateExpression => ({
-    ...createDayInMonth(day, { month, ...inYear }),
-    requires: isMonthAndNotPerson,
-  }),
+  (month, day, _end, inYear): DateExpression => createDayInMonth(day, createMonth(month, inYear), isMonthAndNotPerson),
 );
 
 /** June third. "We may one day move" has no date. */
 const monthThenDayInWords = rule(
   [monthName, '[the]', dayInWords, notBeforeCountedNoun, optional(year)],
-  (month, day, inYear): DateExpression => ({
-    ...createDayInMonth(day, { month, ...inYear }),
-    requires: (context) =>
+  (month, day, inYear): DateExpression =>
+    createDayInMonth(day, createMonth(month, inYear), (context) =>
       day > 2
         ? isMonthAndNotPerson(context)
         : isMarkedOrBesidePhrase(context) || endsClause(context) || context.startsLine,
-  }),
+    ),
 );
 
 /** 24 Dec, the 24th of December, 24-26 Dec. In "room 5 June 9" the day is 9. */
@@ -89,7 +82,7 @@ const dayThenMonth = rule(
     rangeEnd,
     '[of|day of|-|/]',
     monthName,
-    notBefore(rule([dayNumber, wordEnd, notBefore('-|to')], Number)),
+    notBefore(sequence(dayNumber, wordEnd, notBefore('-|to'))),
     optional(
       oneOf(
         year,
@@ -97,10 +90,12 @@ const dayThenMonth = rule(
       ),
     ),
   ],
-  (day, _end, month, inYear): DateExpression => ({
-    ...createDayInMonth(day, { month, ...inYear }),
-    requires: ({ nextWord }) => month !== 5 || !['be', 'have', 'need', 'not'].includes(nextWord),
-  }),
+  (day, _end, month, inYear): DateExpression =>
+    createDayInMonth(
+      day,
+      createMonth(month, inYear),
+      ({ nextWord }) => month !== 5 || !['be', 'have', 'need', 'not'].includes(nextWord),
+    ),
 );
 
 /** next year on March 3 */
@@ -137,21 +132,26 @@ function isDayOfMonth(context: Context): boolean {
 
 /** the 22nd */
 const dayAlone = oneOf<DateExpression>(
-  rule(['the', ordinalInDigits, rangeEnd], (day) => ({ ...createDayInMonth(day), requires: isDayOfMonth })),
-  rule(['the', ordinalWord], (day) => ({
-    ...createDayInMonth(day),
-    requires: (context) =>
-      isNotQuantity(context) && (day > 3 || isMarkedOrBesidePhrase(context) || isWholeLine(context)),
-  })),
-  rule([ordinalInDigits], (day) => ({
-    ...createDayInMonth(day),
-    requires: (context) =>
-      endsClause(context) &&
-      !DETERMINERS.has(context.previousWord) &&
-      !RANK_WORDS.has(context.previousWord) &&
-      context.nextWord !== 'and' &&
-      (isMarkedOrBesidePhrase(context) || context.endsLine),
-  })),
+  rule(['the', ordinalInDigits, rangeEnd], (day) => createDayInMonth(day, {}, isDayOfMonth)),
+  rule(['the', ordinalWord], (day) =>
+    createDayInMonth(
+      day,
+      {},
+      (context) => isNotQuantity(context) && (day > 3 || isMarkedOrBesidePhrase(context) || isWholeLine(context)),
+    ),
+  ),
+  rule([ordinalInDigits], (day) =>
+    createDayInMonth(
+      day,
+      {},
+      (context) =>
+        endsClause(context) &&
+        !DETERMINERS.has(context.previousWord) &&
+        !RANK_WORDS.has(context.previousWord) &&
+        context.nextWord !== 'and' &&
+        (isMarkedOrBesidePhrase(context) || context.endsLine),
+    ),
+  ),
 );
 
 /** Only with a preposition: "buy a Christmas tree" has no date. */

@@ -1,6 +1,6 @@
 import { noSpace } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
-import { lexicon, oneOf, rule, type Pattern } from '@/domain/parser/pattern';
+import { lexicon, oneOf, rule, sequence, type Pattern } from '@/domain/parser/pattern';
 
 /** Gives the words of `names` the values `first`, `first + step` and so on. */
 function countFrom(first: number, names: string, step = 1): Pattern<number> {
@@ -27,6 +27,6 @@ export const ordinalWord = oneOf(
   rule([tens, '[-]', firstToNinth], (ten, unit) => ten + unit),
 );
 
-export const ordinalInDigits = rule([integer(1, 99), noSpace, 'st|nd|rd|th'], Number);
+export const ordinalInDigits = sequence(integer(1, 99), noSpace, 'st|nd|rd|th');
 
 export const ordinal = oneOf(ordinalInDigits, ordinalWord);

@@ -9,7 +9,7 @@ import { isBeforeTime, type Context } from '@/domain/parser/context';
 import { LAST, type DayInMonth, type Duration, type RepeatExpression } from '@/domain/parser/expressions';
 import { notBefore } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
-import { lexicon, list, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, list, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, unit } from './durations';
 import { edgeOfMonth, nthWeekday } from './months';
 import { ordinal } from './numbers';
@@ -34,24 +34,15 @@ const weekdayGroup = oneOf<number[]>(
 );
 
 /** Mon/Wed/Fri, Tue and Thu, Monday to Friday */
-export const weekdayList = rule(
-  [
-    list(
-      weekdayGroup,
-      rule([LIST_SEPARATORS, weekdayGroup], (days) => days),
-      7,
-    ),
-  ],
-  (groups) => groups.flat(),
-);
+export const weekdayList = rule([list(weekdayGroup, LIST_SEPARATORS, 7)], (groups) => groups.flat());
 
 const skipCount = oneOf(lexicon({ 'other|alternate': 2 }), ordinal);
 
 /** every day, every 3 days, every other week, once a month */
 export const everyPeriod = oneOf<Duration>(
-  rule([EVERY, '[single]', oneOf(unit, duration)], (period) => period),
+  sequence(EVERY, '[single]', oneOf(unit, duration)),
   rule([EVERY, skipCount, unit], (count, period) => scaleDuration(period, count)),
-  rule(['once a|once per', unit], (period) => period),
+  sequence('once a|once per', unit),
 );
 
 const periodAdverb = lexicon<Duration>({
@@ -105,14 +96,14 @@ const onWeekdays = oneOf<RepeatExpression>(
       return remaining.length > 0 ? repeatOnWeekdays(remaining) : null;
     },
   ),
-  rule([pluralGroup, optional(rule([LIST_SEPARATORS, weekdayList], (days) => days))], (first, rest = []) => ({
+  rule([pluralGroup, optional(sequence(LIST_SEPARATORS, weekdayList))], (first, rest = []) => ({
     ...repeatOnWeekdays([...first, ...rest]),
     requires: (context) =>
       context.hasMarker ||
       context.startsLine ||
       (isAdverb(context) && !['hate', 'love', 'like'].includes(context.previousWord)),
   })),
-  rule([list(weekday, rule(['/', weekday], Number), 7)], (days) =>
+  rule([list(weekday, '/', 7)], (days) =>
     days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
   ),
   rule([weekdayList, pluralDayPart], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
@@ -121,10 +112,10 @@ const onWeekdays = oneOf<RepeatExpression>(
 
 export const dayInMonth = oneOf<DayInMonth>(
   ordinal,
-  rule([ordinal, 'day'], Number),
+  sequence(ordinal, 'day'),
   nthWeekday,
   edgeOfMonth,
-  rule(['day', integer(1, 31)], Number),
+  sequence('day', integer(1, 31)),
 );
 export const EVERY_MONTH = 'every month|each month|monthly|once a month|every 1 month';
 

@@ -1,7 +1,7 @@
 import { createWordSet, type Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
 import { CLAUSE_LENGTH, noSpace, notAfter } from '@/domain/parser/guards';
-import { lexicon, oneOf, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, sequence } from '@/domain/parser/pattern';
 
 export const fullWeekday = lexicon<number>({
   sunday: 0,
@@ -18,7 +18,7 @@ export const homonymWeekday = lexicon<number>({ sun: 0, wed: 3, sat: 6 });
 export const shortWeekday = lexicon<number>({ mon: 1, 'tue|tues': 2, weds: 3, 'thu|thur|thurs': 4, fri: 5 });
 
 const abbreviatedWeekday = oneOf(shortWeekday, homonymWeekday);
-export const weekday = oneOf(fullWeekday, abbreviatedWeekday, rule([abbreviatedWeekday, noSpace, '.'], Number));
+export const weekday = oneOf(fullWeekday, abbreviatedWeekday, sequence(abbreviatedWeekday, noSpace, '.'));
 
 export const pluralWeekday = lexicon<number>({
   sundays: 0,
@@ -60,7 +60,7 @@ export const monthName = oneOf(
     december: 12,
   }),
   shortMonth,
-  rule([shortMonth, noSpace, '.'], Number),
+  sequence(shortMonth, noSpace, '.'),
 );
 
 export const dayPart = lexicon<DayPart>({

@@ -1,8 +1,8 @@
 import { createDateOffset, createDayInMonth, createDayOffset, scaleDuration } from '@/domain/parser/builders';
 import { isMarkedOrBesidePhrase, type Context } from '@/domain/parser/context';
-import { LAST, type DateExpression } from '@/domain/parser/expressions';
+import { LAST, type DateExpression, type Duration } from '@/domain/parser/expressions';
 import { noSpace } from '@/domain/parser/guards';
-import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, offset } from './durations';
 import { calendarDate, monthOffset, weekdayNote, yearOffset } from './months';
 import { createNextWordTest, weekday, weekdayInitial } from './words';
@@ -122,29 +122,22 @@ const restatedDay = oneOf<DateExpression>(
 const singleDay = oneOf(relativeDay, namedWeekday, weekAndWeekday, weekend, namedPeriod, calendarDate, restatedDay);
 const anchorDay = oneOf(relativeDay, namedWeekday, weekAndWeekday, calendarDate);
 
+/** 부터 이틀 뒤, 하루 전, 다음 날 */
+const distanceFromDay = oneOf<Duration>(
+  sequence('부터|로부터|으로부터|에서|기준', offset),
+  rule([duration, '전'], (value) => scaleDuration(value, -1)),
+  lexicon({ 전날: { days: -1 }, '다음 날': { days: 1 } }),
+);
+
 /** 3일 후, 내일부터 이틀 뒤, 크리스마스 하루 전 */
 const dayOffset = oneOf(
   rule([offset], (value) => createDateOffset(value)),
-  rule([anchorDay, '부터|로부터|으로부터|에서|기준', offset], (from, value) => createDateOffset(value, from)),
-  rule(
-    [
-      anchorDay,
-      oneOf(
-        rule([duration, '전'], (value) => scaleDuration(value, -1)),
-        lexicon({ 전날: { days: -1 }, '다음 날': { days: 1 } }),
-      ),
-    ],
-    (from, value) => createDateOffset(value, from),
-  ),
+  rule([anchorDay, distanceFromDay], (from, value) => createDateOffset(value, from)),
 );
 
+const rangeEnd = oneOf(sequence('부터|~|-', anchorDay), sequence('에서', anchorDay, '까지|사이'));
+
 /** 1월 20일부터 25일까지, 월요일~수요일. The start is the due date. */
-const dateRange = oneOf(
-  rule([anchorDay, '부터|~|-', anchorDay], (start): DateExpression => ({
-    ...start,
-    requires: start.type === 'dayInMonth' && !start.month ? start.requires : undefined,
-  })),
-  rule([anchorDay, '에서', anchorDay, '까지|사이'], (start) => start),
-);
+const dateRange = rule([anchorDay, rangeEnd], (start) => start);
 
 export const date = oneOf(dayOffset, singleDay, dateRange);

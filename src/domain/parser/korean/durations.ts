@@ -40,7 +40,15 @@ const half = optional(lexicon<number>({ 반: 0.5 }));
 
 const amountAndUnit = oneOf<Duration>(
   rule(
-    [oneOf(decimal, sinoNumber, rule([decimal, '~|-', decimal], Number)), sinoUnit, half],
+    [
+      oneOf(
+        decimal,
+        sinoNumber,
+        rule([decimal, '~|-', decimal], (first) => first),
+      ),
+      sinoUnit,
+      half,
+    ],
     (amount, unit, extra = 0) => scaleDuration(unit, amount + extra),
   ),
   rule([oneOf(nativeNumber, lexicon({ 한두: 1, 두세: 2, 서너: 3 })), nativeUnit, half], (amount, unit, extra = 0) =>
@@ -51,16 +59,7 @@ const amountAndUnit = oneOf<Duration>(
 );
 
 /** 3일, 사흘, 한 시간 반, 1시간 30분 */
-export const duration = rule(
-  [
-    list(
-      amountAndUnit,
-      rule(['[하고]', amountAndUnit], (part) => part),
-      3,
-    ),
-  ],
-  sumDurations,
-);
+export const duration = rule([list(amountAndUnit, '[하고]', 3)], sumDurations);
 
 const afterOrWithin = oneOf(
   literal('후|뒤|이후|있다가|있다|이따|이따가|지나서|지나고|지나면|지난 후|지난 뒤|안에|안으로|이내|내에|내로'),

@@ -1,13 +1,10 @@
 // Phrases that contain a date word but stay in the title, whole.
 import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
-import { noSpace } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
 import { list, literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
-import { date } from './dates';
 import { duration } from './durations';
 import { calendarDate, dayInMonth } from './months';
 import { EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
-import { time } from './times';
 import { weekday } from './words';
 
 const exclude = (): Meaning => EXCLUDED;
@@ -35,26 +32,12 @@ const lengthOfTime = oneOf(
   rule([duration, '동안|간'], exclude),
 );
 
-/** 다음 주 화요일의 회의, 12월 24일자 신문, 3시가 */
-const nounWithCaseParticle = rule(
-  [oneOf<unknown>(date, time), noSpace, '의|이|가|을|를|과|와|이랑|랑|보다|처럼|자|치|분|용|인|이라|인데|이면'],
-  exclude,
-);
-
 /** 매년, 2개월마다, 매달 첫째 월요일, 매월 1일과 15일 */
 const unsupportedRepeat = oneOf(
   rule([everyPeriod], exclude),
   rule([everyPeriod, weekdayList], (_period, days) => (days.length > 1 ? EXCLUDED : null)),
   rule(
-    [
-      EVERY_MONTH,
-      optional(rule(['첫째|둘째|셋째', '[주]', '[,]'], exclude)),
-      list(
-        dayInMonth,
-        rule([',|과|와|이랑|하고', dayInMonth], (day) => day),
-        4,
-      ),
-    ],
+    [EVERY_MONTH, optional(rule(['첫째|둘째|셋째', '[주]', '[,]'], exclude)), list(dayInMonth, ',|과|와|이랑|하고', 4)],
     exclude,
   ),
   rule([dayInMonth, '마다'], exclude),
@@ -64,6 +47,6 @@ export const exclusion: Pattern<Meaning> = oneOf(
   rule([name], exclude),
   pastDate,
   lengthOfTime,
-  nounWithCaseParticle,
+
   unsupportedRepeat,
 );

@@ -1,5 +1,5 @@
 // Adds the particles, which leave the title with their phrase.
-import type { Meaning } from '@/domain/parser/expressions';
+import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
 import { noSpace, notBefore } from '@/domain/parser/guards';
 import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
 import { date } from './dates';
@@ -34,13 +34,23 @@ const particle = oneOf<Particle>(
   rule([noSpace, '은|는|도|만|로|으로|엔|마다|씩'], () => ({})),
 );
 
+/** These make a noun of the phrase, which then stays in the title: "화요일의 회의", "12월 24일자 신문". */
+const nounEnding = rule(
+  [noSpace, '의|이|가|을|를|과|와|이랑|랑|보다|처럼|자|치|분|용|인|이라|인데|이면|까지인|까지의'],
+  () => 'noun',
+);
+
 const meaning = oneOf<Meaning>(
   rule([repeat], (expression) => ({ kind: 'repeat', expression })),
   rule([date], (expression) => ({ kind: 'date', expression })),
   rule([time], (expression) => ({ kind: 'time', expression })),
+  exclusion,
 );
 
-export const koreanGrammar = oneOf<Meaning>(
-  rule([meaning, optional(particle)], (phrase, ending) => ({ ...phrase, ...ending })),
-  rule([exclusion, optional(particle)], (excluded) => excluded),
+export const koreanGrammar = rule(
+  [meaning, oneOf<Particle | 'noun' | undefined>(optional(particle), nounEnding)],
+  (phrase, ending): Meaning => {
+    if (ending === 'noun') return EXCLUDED;
+    return ending ? { ...phrase, ...ending } : phrase;
+  },
 );

@@ -1,10 +1,10 @@
 // Dates within a month.
-import { createDayInMonth } from '@/domain/parser/builders';
+import { createDayInMonth, createMonth } from '@/domain/parser/builders';
 import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
 import { noSpace } from '@/domain/parser/guards';
 import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
-import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { nativeNumber, sinoNumber } from './numbers';
 import { createNextWordTest, weekday, weekdayInitial } from './words';
 
@@ -32,10 +32,7 @@ const year = oneOf<MonthExpression>(
   rule([yearOffset], (value) => ({ yearOffset: value })),
 );
 
-const monthNumber = oneOf(
-  rule([oneOf(integer(0, 99), sinoNumber), '월|월 달'], Number),
-  lexicon({ 유월: 6, 시월: 10 }),
-);
+const monthNumber = oneOf(sequence(oneOf(integer(0, 99), sinoNumber), '월|월 달'), lexicon({ 유월: 6, 시월: 10 }));
 
 export const monthOffset = lexicon({
   '이번 달|이달|금월|당월|요번 달': 0,
@@ -44,15 +41,15 @@ export const monthOffset = lexicon({
 });
 
 const month = oneOf<MonthExpression>(
-  rule([optional(year), monthNumber], (inYear, value) => ({ month: value, ...inYear })),
+  rule([optional(year), monthNumber], (inYear, value) => createMonth(value, inYear)),
   rule([monthOffset], (value) => ({ monthOffset: value })),
 );
 
-export const dayNumber = rule([oneOf(integer(0, 99), sinoNumber), '일'], Number);
+export const dayNumber = sequence(oneOf(integer(0, 99), sinoNumber), '일');
 
 const ordinal = oneOf(
   lexicon({ '첫|첫째|첫 번째': 1, 둘째: 2, 셋째: 3, 넷째: 4, 다섯째: 5, 마지막: LAST }),
-  rule([oneOf(nativeNumber, integer(1, 5)), '번째|째|주차'], Number),
+  sequence(oneOf(nativeNumber, integer(1, 5)), '번째|째|주차'),
 );
 
 /** 22일, 말일, 둘째 목요일, 마지막 주 금요일 */
@@ -65,10 +62,13 @@ export const dayInMonth = oneOf<DayInMonth>(
 /** 12월 24일, 내년 3월 2일, 다음 달 말, 5월 둘째 목요일 */
 const monthAndDay = oneOf(
   rule(['[오는|다가오는|돌아오는]', month, '[의]', dayInMonth], (inMonth, day) => createDayInMonth(day, inMonth)),
-  rule([monthNumber, integer(1, 31)], (value, day): DateExpression => ({
-    ...createDayInMonth(day, { month: value }),
-    requires: (context) => isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine,
-  })),
+  rule([monthNumber, integer(1, 31)], (value, day): DateExpression =>
+    createDayInMonth(
+      day,
+      { month: value },
+      (context) => isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine,
+    ),
+  ),
 );
 
 /** "1일 2회", "주 5일" and "30일 챌린지" count days. */
@@ -80,22 +80,19 @@ function isDayAndNotCount(context: Context): boolean {
 
 /** 22일. In words only from 십일 on, because 오일 is also "oil" and 이 일 "this job". */
 const dayAlone = oneOf<DateExpression>(
-  rule(['[오는|다가오는|돌아오는]', integer(1, 31), '일'], (day) => ({
-    ...createDayInMonth(day),
-    requires: isDayAndNotCount,
-  })),
-  rule([sinoNumber, '일'], (day) =>
-    day >= 10 && day <= 31 ? { ...createDayInMonth(day), requires: isDayAndNotCount } : null,
-  ),
+  rule(['[오는|다가오는|돌아오는]', integer(1, 31), '일'], (day) => createDayInMonth(day, {}, isDayAndNotCount)),
+  rule([sinoNumber, '일'], (day) => (day >= 10 && day <= 31 ? createDayInMonth(day, {}, isDayAndNotCount) : null)),
 );
 
 /** 12.24 and 28.12.24 are also a decimal and a version, so they need a particle, a weekday or a time. */
 const dottedDate = rule(
-  [optional(rule([shortYear, noSpace, '.'], Number)), integer(1, 12), noSpace, '.', integer(1, 31), '[.|일]'],
-  (inYear, value, day): DateExpression => ({
-    ...createDayInMonth(day, { month: value, year: inYear }),
-    requires: (context) => context.hasMarker || (context.startsLine && context.nextKind === 'time'),
-  }),
+  [optional(sequence(shortYear, noSpace, '.')), integer(1, 12), noSpace, '.', integer(1, 31), '[.|일]'],
+  (inYear, value, day): DateExpression =>
+    createDayInMonth(
+      day,
+      { month: value, year: inYear },
+      (context) => context.hasMarker || (context.startsLine && context.nextKind === 'time'),
+    ),
 );
 
 /** Only with a particle: "크리스마스 선물" has no date. */
@@ -115,15 +112,17 @@ const holiday = rule(
       '크리스마스|성탄절': [12, 25],
     }),
   ],
-  ([value, day]): DateExpression => ({
-    ...createDayInMonth(day, { month: value }),
-    requires: (context) => context.hasMarker || context.nextKind === 'time' || isWholeLine(context),
-  }),
+  ([value, day]): DateExpression =>
+    createDayInMonth(
+      day,
+      { month: value },
+      (context) => context.hasMarker || context.nextKind === 'time' || isWholeLine(context),
+    ),
 );
 
-export const weekdayNote = oneOf(weekday, rule(['(', oneOf(weekday, weekdayInitial), ')'], Number));
+export const weekdayNote = oneOf(weekday, sequence('(', oneOf(weekday, weekdayInitial), ')'));
 
-const dateInDigits = rule([numericDate, '[일|.]'], (date) => date);
+const dateInDigits = sequence(numericDate, '[일|.]');
 
 /** A weekday may follow, and the date decides: 1월 22일 금요일, 1/22(금) */
 export const calendarDate = oneOf<DateExpression>(

@@ -1,7 +1,7 @@
 import { getWeekdayRange, repeatEvery, repeatOnDayInMonth, repeatOnWeekdays } from '@/domain/parser/builders';
 import { isBeforeTime } from '@/domain/parser/context';
 import { LAST, type Duration, type RepeatExpression } from '@/domain/parser/expressions';
-import { lexicon, list, oneOf, rule } from '@/domain/parser/pattern';
+import { lexicon, list, oneOf, rule, sequence } from '@/domain/parser/pattern';
 import { duration } from './durations';
 import { dayInMonth } from './months';
 import { dayPart, weekday, weekdayInitial } from './words';
@@ -21,22 +21,13 @@ const namedGroup = oneOf<number[]>(
 );
 
 /** 월수금, 화, 목요일. Alone, 일 means "work". */
-const initials = rule([list(weekdayInitial, rule([LIST_SEPARATORS, weekdayInitial], Number), 7), '[요일]'], (days) =>
+const initials = rule([list(weekdayInitial, LIST_SEPARATORS, 7), '[요일]'], (days) =>
   days.join() === '0' ? null : days,
 );
 
 /** 월요일과 수요일, 월~금, 월수금 */
 export const weekdayList = oneOf(
-  rule(
-    [
-      list(
-        namedGroup,
-        rule([LIST_SEPARATORS, namedGroup], (days) => days),
-        7,
-      ),
-    ],
-    (groups) => groups.flat(),
-  ),
+  rule([list(namedGroup, LIST_SEPARATORS, 7)], (groups) => groups.flat()),
   initials,
 );
 
@@ -52,8 +43,8 @@ export const everyPeriod = oneOf<Duration>(
     '매년|매해|해마다': { months: 12 },
     '매시간|매시': { minutes: 60 },
   }),
-  rule(['[매]', duration, '마다|간격으로|간격|주기로'], (period) => period),
-  rule([duration, '에', ONCE], (period) => period),
+  sequence('[매]', duration, '마다|간격으로|간격|주기로'),
+  sequence(duration, '에', ONCE),
 );
 
 /** 매주, 매주 화요일, 격주 금요일 */

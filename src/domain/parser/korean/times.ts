@@ -1,9 +1,9 @@
-import { createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
+import { createClock, createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
 import { isAfterDay, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import type { ClockTime, DayPart, TimeExpression } from '@/domain/parser/expressions';
 import { before, noSpace } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, twoDigitMinute } from '@/domain/parser/numeric';
-import { lexicon, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { offset } from './durations';
 import { nativeNumber, sinoNumber } from './numbers';
 import { createNextWordTest, dayPart } from './words';
@@ -26,7 +26,7 @@ const minute = oneOf<number>(
   minuteCount,
   lexicon({ 반: 30, 정각: 0 }),
   rule([minuteCount, '전'], (count) => -count),
-  rule([noSpace, twoDigitMinute], Number),
+  sequence(noSpace, twoDigitMinute),
 );
 
 /** 3시, 3시 반, 다섯 시 십 분, 6시 10분 전 */
@@ -42,17 +42,14 @@ function isTimeAndNotOpeningHours(context: Context): boolean {
   return context.hasMarker || context.endsLine;
 }
 
-const clockTime = rule(['[이따|이따가|정각]', optional(dayPart), anyClock], (part, clock): TimeExpression => ({
-  type: 'clock',
-  ...clock,
-  dayPart: part,
-  requires: clock.hour === 24 && !part ? isTimeAndNotOpeningHours : undefined,
-}));
+const clockTime = rule(['[이따|이따가|정각]', optional(dayPart), anyClock], (part, clock): TimeExpression =>
+  createClock(clock, clock.hour === 24 && !part ? isTimeAndNotOpeningHours : undefined, part),
+);
 
 /** 3pm에. Without a particle it is English. */
 const clockWithMeridiem = rule(
   [oneOf(digitHour, colonClock), lexicon({ am: 'am', pm: 'pm' }), before('에|까지|부터|쯤')],
-  (clock, meridiem): TimeExpression => ({ type: 'clock', ...clock, meridiem }),
+  (clock, meridiem): TimeExpression => createClock({ ...clock, meridiem }),
 );
 
 const MERIDIEMS: Partial<Record<DayPart, 'am' | 'pm'>> = { morning: 'am', afternoon: 'pm', evening: 'pm' };

@@ -1,12 +1,12 @@
 import type { Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
 import { noSpace } from '@/domain/parser/guards';
-import { lexicon, rule } from '@/domain/parser/pattern';
+import { lexicon, sequence } from '@/domain/parser/pattern';
 
 /** Each of these is also an ordinary word or the start of one. */
 export const weekdayInitial = lexicon<number>({ 일: 0, 월: 1, 화: 2, 수: 3, 목: 4, 금: 5, 토: 6 });
 
-export const weekday = rule([weekdayInitial, noSpace, '요일|욜|요날'], Number);
+export const weekday = sequence(weekdayInitial, noSpace, '요일|욜|요날');
 
 export const dayPart = lexicon<DayPart>({
   새벽: 'dawn',

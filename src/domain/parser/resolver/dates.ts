@@ -40,7 +40,8 @@ function addBusinessDays(date: LocalDate, dayCount: number): LocalDate {
 
 function addDuration(date: LocalDate, { months = 0, days = 0, businessDays = 0 }: Duration): LocalDate | null {
   if (Math.abs(months / 12 + (days + businessDays) / 365) > MAX_OFFSET_YEARS) return null;
-  return addBusinessDays(addDays(addMonths(date, months), days), businessDays);
+  const inMonth = months === 0 ? date : addMonths(date, months);
+  return addBusinessDays(days === 0 ? inMonth : addDays(inMonth, days), businessDays);
 }
 
 /** Returns null if the month that starts on `firstDay` has no such day. */
@@ -91,7 +92,7 @@ function evaluateDate(expression: DateExpression, today: LocalDate, weekStart: n
       return from && addDuration(from, expression);
     }
     case 'weekday':
-      return getWeekdayOnOrAfter(addDays(today, expression.modifier === 'next' ? 1 : 0), expression.weekday);
+      return getWeekdayOnOrAfter(expression.modifier === 'next' ? addDays(today, 1) : today, expression.weekday);
     case 'week':
       return resolveDayInWeek(expression.weekOffset, expression.weekday ?? weekStart, today, weekStart);
     case 'weekend':

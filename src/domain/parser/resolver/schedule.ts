@@ -1,19 +1,14 @@
 // Combines the date, time and repeat of a line, in either language.
 import { addDays, getDateParts, getWeekday, getWeekdayOnOrAfter, type LocalDate } from '@/domain/calendar';
-import {
-  MINUTES_PER_DAY,
-  type DateExpression,
-  type DayPart,
-  type RepeatExpression,
-  type TimeExpression,
-} from '@/domain/parser/expressions';
+import { MINUTES_PER_DAY, type DayPart, type RepeatExpression, type TimeExpression } from '@/domain/parser/expressions';
 import type { ParseOptions, ParseResult } from '@/domain/parser/types';
 import { getFirstOccurrence, type Repeat } from '@/domain/repeat';
-import { resolveDate } from './dates';
 import { getDayPartMinutes, getSettledMinutes, guessMinutes, MINUTES_PER_HALF_DAY, toLocalTime } from './times';
 
-export interface ScheduleExpression {
-  date?: DateExpression;
+export interface ScheduleParts {
+  namedDate?: LocalDate | null;
+  /** The line says "Monday", which is the next Monday on which the time is still ahead. */
+  isBareWeekday: boolean;
   time?: TimeExpression;
   dayPart?: DayPart;
   repeat?: RepeatExpression;
@@ -29,7 +24,7 @@ function resolveRepeat({ repeat }: RepeatExpression, startDate: LocalDate): Repe
 
 /** `elapsedMinutes` is the part of the due date that has passed, or -1 on a later day. */
 function resolveMinutes(
-  { time, dayPart }: ScheduleExpression,
+  { time, dayPart }: ScheduleParts,
   elapsedMinutes: number,
   options: ParseOptions,
 ): { minutes: number; ambiguous: boolean } | null {
@@ -44,10 +39,10 @@ function getMinutesOfDay(now: Date): number {
   return now.getHours() * 60 + now.getMinutes();
 }
 
-export function resolveSchedule(expression: ScheduleExpression, today: LocalDate, options: ParseOptions): Schedule {
-  const namedDate = expression.date && resolveDate(expression.date, today, options.weekStart);
-  const repeat = expression.repeat ? resolveRepeat(expression.repeat, namedDate ?? today) : null;
-  const startWeekday = expression.repeat?.startWeekday;
+export function resolveSchedule(parts: ScheduleParts, today: LocalDate, options: ParseOptions): Schedule {
+  const { namedDate, isBareWeekday } = parts;
+  const repeat = parts.repeat ? resolveRepeat(parts.repeat, namedDate ?? today) : null;
+  const startWeekday = parts.repeat?.startWeekday;
 
   function findDueDate(from: LocalDate): LocalDate {
     if (startWeekday !== undefined) return getWeekdayOnOrAfter(from, startWeekday);
@@ -56,7 +51,7 @@ export function resolveSchedule(expression: ScheduleExpression, today: LocalDate
 
   const date = findDueDate(namedDate ?? today);
   const elapsedMinutes = date === today ? getMinutesOfDay(options.now) : -1;
-  const time = resolveMinutes(expression, elapsedMinutes, options);
+  const time = resolveMinutes(parts, elapsedMinutes, options);
   if (!time) return { date: namedDate || repeat ? date : null, time: null, ambiguous: false, repeat };
 
   const { ambiguous } = time;
@@ -65,7 +60,7 @@ export function resolveSchedule(expression: ScheduleExpression, today: LocalDate
   const schedule = { date, time: toLocalTime(minutes), ambiguous, repeat };
   const overflowDays = Math.floor(minutes / MINUTES_PER_DAY);
 
-  if (expression.time?.type === 'offset') return { ...schedule, date: findDueDate(addDays(today, overflowDays)) };
+  if (parts.time?.type === 'offset') return { ...schedule, date: findDueDate(addDays(today, overflowDays)) };
 
   // Midnight on a named day stays on that day.
   const namesDay = Boolean(namedDate) || (repeat !== null && repeat.kind !== 'daily');
@@ -76,7 +71,6 @@ export function resolveSchedule(expression: ScheduleExpression, today: LocalDate
     return isAhead ? schedule : { ...schedule, date: findDueDate(addDays(today, 1)) };
   }
   // The time before the flip decides here, because a flip never moves a named date.
-  const isBareWeekday = expression.date?.type === 'weekday' && !expression.date.modifier;
   const dayCount = isBareWeekday && time.minutes <= elapsedMinutes ? 7 : overflowDays;
-  return { ...schedule, date: findDueDate(addDays(date, dayCount)) };
+  return dayCount === 0 ? schedule : { ...schedule, date: findDueDate(addDays(date, dayCount)) };
 }

@@ -1,0 +1,83 @@
+// Finds the longest match with the automaton, then runs the guards and `build` functions of that match alone.
+import type { Pattern } from '@/domain/parser/pattern';
+import type { Token } from '@/domain/parser/tokenizer';
+import { createStartState, getDerivations, getNextState, type Derivation, type State } from './automaton';
+import { findTerms, type TermMatch } from './dictionary';
+
+export interface Match<Value> {
+  value: Value;
+  /** The index of the first token after the match. */
+  end: number;
+  rank: string;
+}
+
+/** Returns the longest match that starts at `tokens[index]` and ends at or before `maxEnd`. */
+export type Matcher<Value> = (tokens: readonly Token[], index: number, maxEnd?: number) => Match<Value> | undefined;
+
+interface Search {
+  tokens: readonly Token[];
+  start: number;
+  maxEnd: number;
+  /** The terms from `start` to the current position. */
+  path: TermMatch[];
+  best: Match<unknown> | undefined;
+}
+
+/** Returns null if a guard or a `build` function rejects the derivation. */
+function evaluate({ actionNodes }: Derivation, { tokens, start, path }: Search): unknown {
+  const stack: unknown[] = [];
+  let termCount = 0;
+  for (const node of actionNodes) {
+    const { action } = node;
+    if (action?.type === 'terminal') {
+      if (action.hasValue) stack.push(path[termCount]?.term.values.get(node));
+      termCount++;
+    } else if (action?.type === 'build') {
+      const { build, valueCount } = action;
+      const value = valueCount === 1 ? build(stack.pop()) : build(...stack.splice(stack.length - valueCount));
+      if (value === null) return null;
+      stack.push(value);
+    } else if (!action?.test(tokens, path[termCount - 1]?.end ?? start)) {
+      return null;
+    }
+  }
+  return stack[0];
+}
+
+/** Makes a match that ends in `state` the best one, if it is longer or takes precedence. */
+function tryDerivations(state: State, end: number, search: Search): void {
+  const { best } = search;
+  if (best && best.end > end) return;
+  for (const derivation of getDerivations(state)) {
+    if (best?.end === end && best.rank <= derivation.rank) return;
+    const value = evaluate(derivation, search);
+    if (value === null) continue;
+    search.best = { value, end, rank: derivation.rank };
+    return;
+  }
+}
+
+/** Tries every term at `index`, because terms overlap: "next week" is also "next" and "week". */
+function searchFrom(state: State, index: number, search: Search): void {
+  const matches = findTerms(search.tokens, index);
+  // Longer terms come last. Trying them first spares the evaluation of shorter matches.
+  for (let position = matches.length - 1; position >= 0; position--) {
+    const match = matches[position];
+    const nextState = match && match.end <= search.maxEnd && getNextState(state, match.term);
+    if (!nextState) continue;
+    search.path.push(match);
+    searchFrom(nextState, match.end, search);
+    tryDerivations(nextState, match.end, search);
+    search.path.pop();
+  }
+}
+
+export function createMatcher<Value>({ node }: Pattern<Value>): Matcher<Value> {
+  const startState = createStartState(node);
+  return (tokens, start, maxEnd = tokens.length) => {
+    if (findTerms(tokens, start).length === 0) return undefined;
+    const search: Search = { tokens, start, maxEnd, path: [], best: undefined };
+    searchFrom(startState, start, search);
+    return search.best as Match<Value> | undefined;
+  };
+}
