@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
-import { keepFocusOnSubmit } from './shell/keep-focus-on-submit';
+import { emulateSubmitBehavior } from './shell/submit-behavior';
 import { createPreview } from './shell/preview';
 import { PreviewPage } from './shell/PreviewPage';
 import './shell/preview.css';
 
-keepFocusOnSubmit();
+emulateSubmitBehavior();
 const preview = await createPreview();
 createRoot(document.getElementById('root') as HTMLElement).render(<PreviewPage preview={preview} />);
