@@ -29,7 +29,7 @@ export function after(words: string, distance = 1): Guard {
   };
 }
 
-function negate(guard: Guard): Guard {
+export function negate(guard: Guard): Guard {
   return (tokens, index) => !guard(tokens, index);
 }
 

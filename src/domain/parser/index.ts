@@ -25,25 +25,30 @@ const MATCHERS = {
 };
 
 /** Keeps the first spelling of each tag. */
-function getTagNames(text: string, spans: readonly Span[]): string[] {
-  const names: string[] = [];
-  const keys = new Set<string>();
-  for (const { start, end, kind } of spans) {
-    if (kind !== 'tag') continue;
+function getTagNames(text: string, tags: readonly TextRange[]): string[] {
+  if (tags.length === 0) return [];
+  const namesByKey = new Map<string, string>();
+  for (const { start, end } of tags) {
     const name = truncateTagName(text.slice(start + 1, end));
     const key = getTagKey(name);
-    if (!keys.has(key)) names.push(name);
-    keys.add(key);
+    if (!namesByKey.has(key)) namesByKey.set(key, name);
   }
-  return names;
+  return [...namesByKey.values()];
 }
 
-function getSpans({ date, time, dayPart, repeat }: Selection, tags: readonly TextRange[]): Span[] {
-  const spans = tags.map(({ start, end }): Span => ({ start, end, kind: 'tag' }));
-  for (const phrase of [date, repeat, dayPart, time]) {
-    if (phrase) spans.push({ start: phrase.start, end: phrase.end, kind: phrase.kind });
-  }
-  return spans.length > 1 ? spans.sort((a, b) => a.start - b.start) : spans;
+function getSpans(
+  phrases: readonly Phrase[],
+  { date, time, dayPart, repeat }: Selection,
+  tags: readonly TextRange[],
+): Span[] {
+  const spans: Span[] = [];
+  phrases.forEach((phrase) => {
+    if (phrase === date || phrase === time || phrase === dayPart || phrase === repeat) {
+      spans.push({ start: phrase.start, end: phrase.end, kind: phrase.kind });
+    }
+  });
+  if (tags.length === 0) return spans;
+  return spans.concat(tags.map(({ start, end }) => ({ start, end, kind: 'tag' }))).sort((a, b) => a.start - b.start);
 }
 
 function getDayPart({ date, time, dayPart, repeat }: Selection, hasDismissedTime: boolean): DayPart | undefined {
@@ -75,10 +80,8 @@ export function parseLine(text: string, options: ParseOptions): ParseResult {
   const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
   const selection = selectPhrases(tokens, phrases, isDismissed);
   const hasDismissedTime = phrases.some((phrase) => phrase.kind === 'time' && isDismissed(phrase));
-  const spans = getSpans(
-    selection,
-    tokens.filter((token) => token.type === 'tag' && !isDismissed(token)),
-  );
+  const tags = tokens.filter((token) => token.type === 'tag' && !isDismissed(token));
+  const spans = getSpans(phrases, selection, tags);
 
   const parts: ScheduleParts = {
     namedDate: selection.date?.resolvedDate,
@@ -88,5 +91,5 @@ export function parseLine(text: string, options: ParseOptions): ParseResult {
     repeat: selection.repeat?.expression,
   };
   const { date, time, ambiguous, repeat } = resolveSchedule(parts, today, options);
-  return { title: buildTitle(text, spans), date, time, ambiguous, tags: getTagNames(text, spans), repeat, spans };
+  return { title: buildTitle(text, spans), date, time, ambiguous, tags: getTagNames(text, tags), repeat, spans };
 }

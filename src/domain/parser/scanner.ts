@@ -24,8 +24,8 @@ function continuesWord(edge: Token, neighbour: Token, beyond: Token | undefined)
 
 function startsWord(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
-  const previous = tokens[index - 1];
-  if (!token || !previous || token.hasSpaceBefore) return true;
+  const previous = token?.hasSpaceBefore ? undefined : tokens[index - 1];
+  if (!token || !previous) return true;
   // Korean is often typed with no space before a number: "치과3시".
   if (token.type === 'number' && previous.type === 'syllable') return true;
   return !continuesWord(token, previous, previous.hasSpaceBefore ? undefined : tokens[index - 2]);

@@ -24,6 +24,7 @@ function getTitleBounds(tokens: readonly Token[], phrases: readonly Phrase[]): {
 
 /** In "yesterday at 3pm" and "Feb 30 at 9" the time belongs to the excluded phrase, not to today. */
 function belongsToExcludedPhrase(tokens: readonly Token[], phrases: readonly Phrase[], index: number): boolean {
+  if (phrases.length === 1) return false;
   const previousKind = findAdjacentDayKind(tokens, phrases, index, -1);
   const nextKind = findAdjacentDayKind(tokens, phrases, index, 1);
   return (previousKind ?? nextKind) === 'excluded' && (nextKind ?? previousKind) === 'excluded';
@@ -53,8 +54,8 @@ export function selectPhrases(
   /** The phrase that ends the line wins, then the one that starts it, then the last. */
   function chooseWinner<Candidate extends Phrase>(rivals: Candidate[]): Candidate | undefined {
     const first = rivals[0];
-    const last = rivals[rivals.length - 1];
-    if (!first || !last || first === last) return last;
+    const last = rivals.length > 1 ? rivals.at(-1) : undefined;
+    if (!first || !last) return first;
     const title = getTitleBounds(tokens, phrases);
     return last.firstIndex < title.last && first.firstIndex < title.first ? first : last;
   }

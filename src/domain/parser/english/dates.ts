@@ -27,7 +27,10 @@ export const relativeDay = oneOf<DateExpression>(
       createDayOffset(1),
   }),
   rule(['[the]', 'day after', 'tomorrow|tmr|tmrw|tommorow|tomorow|tommorrow|next'], () => createDayOffset(2)),
-  rule(['this|later this|early this|late this', dayPart], (part) => ({ ...createDayOffset(0), dayPart: part })),
+  rule(
+    ['this|later this|early this|late this', oneOf(dayPart, lexicon({ 'am|a.m.': 'morning', 'pm|p.m.': 'afternoon' }))],
+    (part) => ({ ...createDayOffset(0), dayPart: part }),
+  ),
 );
 
 function isWeekdayAndNotWord(context: Context): boolean {
@@ -46,7 +49,11 @@ const namedWeekday = oneOf<DateExpression>(
   rule([homonymWeekday, '[.]'], (day) => ({ type: 'weekday', weekday: day, requires: isWeekdayAndNotWord })),
   rule(
     [
-      lexicon({ this: 'this', 'next|nxt|this next|coming|this coming|the coming|upcoming|this upcoming': 'next' }),
+      lexicon({
+        this: 'this',
+        'next|nxt|this next|coming|this coming|the coming|upcoming|this upcoming|the following|following|the next':
+          'next',
+      }),
       weekday,
       notBefore('cream|screen|hat|lounger'),
     ],
@@ -113,7 +120,7 @@ const namedPeriod = oneOf<DateExpression>(
     type: 'endOfWeek',
     weekOffset: week,
   })),
-  rule(['[the|at the]', 'end of', oneOf(yearOffset, lexicon({ year: 0 }))], (year) =>
+  rule(['[the|at the]', 'end of|last day of', oneOf(yearOffset, lexicon({ year: 0 }))], (year) =>
     createDayInMonth(LAST, { month: 12, yearOffset: year }),
   ),
   lexicon({

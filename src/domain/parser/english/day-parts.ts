@@ -27,7 +27,7 @@ function isTimeAndNotName(context: Context): boolean {
 
 /** noon, midnight */
 const noonOrMidnight = lexicon<TimeExpression>({
-  'noon|12 noon|twelve noon|12:00 noon': {
+  "noon|12 noon|twelve noon|12:00 noon|12 o'clock noon|12pm noon": {
     ...NOON,
     requires: (context) => context.startsLine || isTimeAndNotName(context),
   },

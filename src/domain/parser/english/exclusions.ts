@@ -2,18 +2,16 @@
 import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
 import { notBefore } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
-import { literal, oneOf, optional, rule, type Guard, type Pattern } from '@/domain/parser/pattern';
+import { literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
 import { date } from './dates';
 import { duration } from './durations';
 import { calendarDate } from './months';
 import { ordinal } from './numbers';
 import { dayInMonth, EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
 import { time } from './times';
-import { dayPart, homonymWeekday, monthName, weekday } from './words';
+import { beforeNoun, dayPart, homonymWeekday, monthName, weekday } from './words';
 
 const exclude = (): Meaning => EXCLUDED;
-
-const beforeNoun: Guard = (tokens, index) => tokens[index]?.type === 'word' && tokens[index].text !== 'at';
 
 const name = literal(
   'black friday|good friday|cyber monday|easter sunday|easter monday|palm sunday|ash wednesday|shrove tuesday|super tuesday|' +

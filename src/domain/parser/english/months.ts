@@ -2,11 +2,11 @@
 import { createDayInMonth, createMonth } from '@/domain/parser/builders';
 import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
-import { noSpace, notBefore, wordEnd } from '@/domain/parser/guards';
+import { negate, noSpace, notBefore, wordEnd } from '@/domain/parser/guards';
 import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
-import { DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
+import { beforeNoun, DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
 
 const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show|ask');
 const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
@@ -74,35 +74,42 @@ const monthThenDayInWords = rule(
     ),
 );
 
-/** 24 Dec, the 24th of December, 24-26 Dec. In "room 5 June 9" the day is 9. */
-const dayThenMonth = rule(
-  [
-    '[the]',
-    oneOf(dayNumber, dayInWords),
-    rangeEnd,
-    '[of|day of|-|/]',
-    monthName,
-    notBefore(sequence(dayNumber, wordEnd, notBefore('-|to'))),
-    optional(
-      oneOf(
-        year,
-        rule([noSpace, '-|/', fullYear], (value) => ({ year: value })),
-      ),
-    ),
-  ],
-  (day, _end, month, inYear): DateExpression =>
-    createDayInMonth(
-      day,
-      createMonth(month, inYear),
-      ({ nextWord }) => month !== 5 || !['be', 'have', 'need', 'not'].includes(nextWord),
-    ),
+const yearAfterMonth = oneOf(
+  year,
+  rule([noSpace, '-|/', oneOf(fullYear, shortYear)], (value) => ({ year: value })),
 );
 
-/** next year on March 3 */
-const yearThenDate = rule([yearOffset, '[,]', '[on]', oneOf(monthThenDay, dayThenMonth)], (value, date) => ({
-  ...date,
-  yearOffset: value,
-}));
+/** In "room 5 June 9" the day is 9. */
+const notBeforeDay = notBefore(sequence(dayNumber, wordEnd, notBefore('-|to')));
+
+/** In "these 2 may be late" it is the verb. */
+const notBeforeModalMay = notBefore('may be|may have|may need|may not');
+
+/** 24 Dec, the 24th of December, 24-26 Dec, 24th Dec 28 */
+const dayThenMonth = oneOf(
+  rule(
+    [
+      '[the]',
+      oneOf(dayNumber, dayInWords),
+      rangeEnd,
+      '[of|day of|-|/]',
+      notBeforeModalMay,
+      monthName,
+      notBeforeDay,
+      optional(yearAfterMonth),
+    ],
+    (day, _end, month, inYear) => createDayInMonth(day, createMonth(month, inYear)),
+  ),
+  rule(
+    ['[the]', ordinalInDigits, '[of]', monthName, shortYear, negate(beforeNoun), notBeforeClock],
+    (day, month, inYear) => createDayInMonth(day, { month, year: inYear }),
+  ),
+);
+
+/** next year on March 3, 2028 March 3 */
+const yearThenDate = rule([notBefore(',|of'), year, '[,]', '[on]', monthName, dayNumber], (inYear, month, day) =>
+  createDayInMonth(day, createMonth(month, inYear)),
+);
 
 /** 22nd of next month, second Thursday of May, last day of June, end of the month */
 const dayOfMonth = rule(

@@ -64,8 +64,11 @@ const notAfterAmountVerb = notAfter(
 const AT = 'at|@|around|at around|at about|at approx|by|by about|by around|before|after|until|till';
 const notAfterAt = notAfter(`${AT}|about|approx`);
 
-/** "By 2030" is a year. */
-const deadlineYear = sequence('by|before|after|until|till|around', integer(2020, 2099));
+/** "By 2030" is a year and "by 20" an amount. */
+const yearOrAmount = sequence(
+  'by|before|after|until|till|around',
+  oneOf(integer(2020, 2099), sequence(integer(13, 24), notBefore(':|.'))),
+);
 
 /** An odd minute, as in "at 1742", is more often a house number. */
 function isUsualTime({ hour, minute }: ClockTime, context: Context): boolean {
@@ -77,8 +80,8 @@ function isUsualTime({ hour, minute }: ClockTime, context: Context): boolean {
 const hourAfterPreposition = rule(
   [
     notAfterAmountVerb,
-    notAfter('look|looking'),
-    notBefore(deadlineYear),
+    notAfter('look|looking|bake|roast|oven'),
+    notBefore(yearOrAmount),
     AT,
     oneOf(hour, looseClock, looseRelativeClock),
   ],

@@ -1,7 +1,7 @@
 import { createWordSet, type Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
 import { CLAUSE_LENGTH, noSpace, notAfter } from '@/domain/parser/guards';
-import { lexicon, oneOf, sequence } from '@/domain/parser/pattern';
+import { lexicon, oneOf, sequence, type Guard } from '@/domain/parser/pattern';
 
 export const fullWeekday = lexicon<number>({
   sunday: 0,
@@ -83,6 +83,9 @@ const FUNCTION_WORDS = createWordSet(
   'with|w|without|in|at|on|for|to|from|by|near|via|about|re|regarding|before|after|until|till|over|outside|inside|downtown|' +
     'and|or|but|so|then|if|unless|because|when|while|instead|please|pls|i|we|@|&|(',
 );
+
+export const beforeNoun: Guard = (tokens, index) =>
+  tokens[index]?.type === 'word' && !FUNCTION_WORDS.has(tokens[index].text);
 
 export const DETERMINERS = createWordSet("the|a|an|my|our|your|his|their|'s|some|good");
 

@@ -21,7 +21,7 @@ function isNotModifier(context: Context): boolean {
 
 const relativeDay = lexicon<DateExpression>({
   '오늘|금일|오늘 하루': createDayOffset(0),
-  '내일|명일': createDayOffset(1),
+  '내일|명일|익일': createDayOffset(1),
   낼: { ...createDayOffset(1), requires: isTomorrowAndNotVerb },
   '모레|내일 모레|낼 모레|내일 모래|낼 모래': createDayOffset(2),
   글피: createDayOffset(3),
@@ -110,7 +110,7 @@ const namedPeriod = oneOf<DateExpression>(
   }),
 );
 
-/** 내일(화), 내일 12일, 다음 주 금요일 22일. The more exact part decides. */
+/** 내일(화), 다음 주 금요일(22일). The more exact part decides. */
 const restatedDay = oneOf<DateExpression>(
   rule([relativeDay, weekdayNote], (date) => date),
   rule([oneOf(relativeDay, weekAndWeekday), '(', calendarDate, ')'], (_day, date) => ({

@@ -84,14 +84,14 @@ const dayAlone = oneOf<DateExpression>(
   rule([sinoNumber, '일'], (day) => (day >= 10 && day <= 31 ? createDayInMonth(day, {}, isDayAndNotCount) : null)),
 );
 
-/** 12.24 and 28.12.24 are also a decimal and a version, so they need a particle, a weekday or a time. */
+/** 12.24 and 28.12.24 are also a decimal and a version, so they need a particle, a weekday or the start of the line. */
 const dottedDate = rule(
   [optional(sequence(shortYear, noSpace, '.')), integer(1, 12), noSpace, '.', integer(1, 31), '[.|일]'],
   (inYear, value, day): DateExpression =>
     createDayInMonth(
       day,
       { month: value, year: inYear },
-      (context) => context.hasMarker || (context.startsLine && context.nextKind === 'time'),
+      (context) => context.hasMarker || (context.startsLine && (inYear !== undefined || context.nextKind === 'time')),
     ),
 );
 

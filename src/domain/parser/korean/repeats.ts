@@ -1,6 +1,7 @@
 import { getWeekdayRange, repeatEvery, repeatOnDayInMonth, repeatOnWeekdays } from '@/domain/parser/builders';
 import { isBeforeTime } from '@/domain/parser/context';
 import { LAST, type Duration, type RepeatExpression } from '@/domain/parser/expressions';
+import { notBefore } from '@/domain/parser/guards';
 import { lexicon, list, oneOf, rule, sequence } from '@/domain/parser/pattern';
 import { duration } from './durations';
 import { dayInMonth } from './months';
@@ -61,7 +62,7 @@ const onWeekdays = oneOf<RepeatExpression>(
   rule(['[매]', weekdayList, '마다|날마다|매일|에는 매일|매주'], repeatOnWeekdays),
   rule(['매', namedGroup], repeatOnWeekdays),
   rule([weekdayList, dayPart, '마다'], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
-  rule([oneOf(initials, lexicon({ '평일|월~금|월-금': WEEKDAYS }))], (days) =>
+  rule([notBefore('금일|월일|일일|금월'), oneOf(initials, lexicon({ '평일|월~금|월-금': WEEKDAYS }))], (days) =>
     days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
   ),
 );

@@ -9,7 +9,7 @@ import { nativeNumber, sinoNumber } from './numbers';
 import { createNextWordTest, dayPart } from './words';
 
 const isBeforeMealWord = createNextWordTest(
-  '메뉴|먹|식사|밥|도시락|준비|만들|차리|차려|재료|반찬|값|거리|사기|사주|사 |뭐|굶|배송|반차',
+  '메뉴|먹|식사|밥|도시락|준비|만들|차리|차려|재료|반찬|값|거리|사기|사주|뭐|굶|배송|반차',
 );
 
 const hourNumber = oneOf<ClockTime>(
@@ -22,10 +22,14 @@ const hourNumber = oneOf<ClockTime>(
 
 const minuteCount = rule([oneOf(integer(0, 59), sinoNumber), '분'], (minute) => (minute < 60 ? minute : null));
 
+const minutesBefore = rule([minuteCount, '전'], (count) => -count);
+
 const minute = oneOf<number>(
+  // "3시 10분 전에" is ten to three, whereas "3시 30분 전에" is before 3:30.
+  rule([minutesBefore], (value) => (value > -30 ? value : null)),
   minuteCount,
+  minutesBefore,
   lexicon({ 반: 30, 정각: 0 }),
-  rule([minuteCount, '전'], (count) => -count),
   sequence(noSpace, twoDigitMinute),
 );
 
@@ -46,11 +50,15 @@ const clockTime = rule(['[이따|이따가|정각]', optional(dayPart), anyClock
   createClock(clock, clock.hour === 24 && !part ? isTimeAndNotOpeningHours : undefined, part),
 );
 
+const meridiem = lexicon({ am: 'am', pm: 'pm' });
+
 /** 3pm에. Without a particle it is English. */
-const clockWithMeridiem = rule(
-  [oneOf(digitHour, colonClock), lexicon({ am: 'am', pm: 'pm' }), before('에|까지|부터|쯤')],
-  (clock, meridiem): TimeExpression => createClock({ ...clock, meridiem }),
+const clockWithMeridiem = rule([oneOf(digitHour, colonClock), meridiem, before('에|까지|부터|쯤')], (clock, half) =>
+  createClock({ ...clock, meridiem: half }),
 );
+
+/** PM 3시, AM 9:30 */
+const clockAfterMeridiem = rule([meridiem, anyClock], (half, clock) => createClock({ ...clock, meridiem: half }));
 
 const MERIDIEMS: Partial<Record<DayPart, 'am' | 'pm'>> = { morning: 'am', afternoon: 'pm', evening: 'pm' };
 
@@ -67,8 +75,8 @@ function createRangeStart(
   endPart: DayPart | undefined,
   end: ClockTime,
 ): TimeExpression {
-  const meridiem = !startPart && endPart ? MERIDIEMS[endPart] : undefined;
-  return { ...getRangeStart(start, { ...end, meridiem }), dayPart: startPart };
+  const endMeridiem = !startPart && endPart ? MERIDIEMS[endPart] : undefined;
+  return { ...getRangeStart(start, { ...end, meridiem: endMeridiem }), dayPart: startPart };
 }
 
 /** 아침, 점심 and 저녁 are also meals, and 밤 is also a chestnut. */
@@ -96,6 +104,7 @@ export const time = oneOf<TimeExpression>(
   colonTime,
   clockTime,
   clockWithMeridiem,
+  clockAfterMeridiem,
   timeRange,
   namedTime,
   dayPartAlone,

@@ -1,7 +1,7 @@
 // Follows all rules at once, as a lazily built DFA: a state holds every partly matched rule,
 // and a transition is computed the first time that it is taken. After that it is a map lookup.
 import type { Term } from './dictionary';
-import type { GrammarNode, NodeList } from './grammar-node';
+import type { Action, GrammarNode, NodeList } from './grammar-node';
 
 /** One way through the grammar. */
 interface Thread {
@@ -13,16 +13,27 @@ interface Thread {
   rank: string;
 }
 
+/** An action of a derivation, in a linked list. `termIndex` counts the terms before it. */
+interface Instruction {
+  action: Action;
+  node: GrammarNode;
+  termIndex: number;
+  next: Instruction | null;
+}
+
 /** A complete way through the grammar, which its guards and `build` functions may still reject. */
 export interface Derivation {
-  actionNodes: GrammarNode[];
+  instructions: Instruction | null;
   rank: string;
+  /** The derivation of the same state that is next in rank. */
+  next: Derivation | null;
 }
 
 export interface State {
   threads: Thread[];
-  /** In rank order. Computed by `getDerivations`. */
-  derivations: Derivation[] | undefined;
+  termCount: number;
+  /** Undefined until `getFirstDerivation` computes it. */
+  firstDerivation: Derivation | null | undefined;
   transitions: Map<Starters, State | null>;
 }
 
@@ -93,12 +104,12 @@ function advanceThreads(state: State, starters: Starters | null): Thread[] {
   return threads;
 }
 
-function createState(threads: Thread[]): State {
-  return { threads, derivations: undefined, transitions: new Map() };
+function createState(threads: Thread[], termCount: number): State {
+  return { threads, termCount, firstDerivation: undefined, transitions: new Map() };
 }
 
 export function createStartState(grammar: GrammarNode): State {
-  return createState([{ remainder: { node: grammar, next: null }, trail: null, rank: '' }]);
+  return createState([{ remainder: { node: grammar, next: null }, trail: null, rank: '' }], 0);
 }
 
 /** Returns null if no rule continues with `term`. */
@@ -107,18 +118,30 @@ export function getNextState(state: State, term: Term): State | null {
   let nextState = state.transitions.get(starters);
   if (nextState === undefined) {
     const threads = advanceThreads(state, starters);
-    nextState = threads.length > 0 ? createState(threads) : null;
+    nextState = threads.length > 0 ? createState(threads, state.termCount + 1) : null;
     state.transitions.set(starters, nextState);
   }
   return nextState;
 }
 
-function createDerivation({ trail, rank }: Thread): Derivation {
-  const actionNodes = [];
-  for (let item = trail; item; item = item.next) actionNodes.push(item.node);
-  return { actionNodes: actionNodes.reverse(), rank };
+/** Reverses `trail`, and leaves out the terminals that have no value. */
+function compileInstructions(trail: NodeList, termCount: number): Instruction | null {
+  let instructions: Instruction | null = null;
+  let termIndex = termCount;
+  for (let item = trail; item?.node.action; item = item.next) {
+    const { action } = item.node;
+    if (action.type === 'terminal') termIndex--;
+    if (action.type !== 'terminal' || action.hasValue)
+      instructions = { action, node: item.node, termIndex, next: instructions };
+  }
+  return instructions;
 }
 
-export function getDerivations(state: State): readonly Derivation[] {
-  return (state.derivations ??= advanceThreads(state, null).map(createDerivation));
+export function getFirstDerivation(state: State): Derivation | null {
+  if (state.firstDerivation !== undefined) return state.firstDerivation;
+  state.firstDerivation = advanceThreads(state, null).reduceRight<Derivation | null>(
+    (next, { trail, rank }) => ({ instructions: compileInstructions(trail, state.termCount), rank, next }),
+    null,
+  );
+  return state.firstDerivation;
 }

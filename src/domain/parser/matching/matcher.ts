@@ -1,7 +1,7 @@
 // Finds the longest match with the automaton, then runs the guards and `build` functions of that match alone.
 import type { Pattern } from '@/domain/parser/pattern';
 import type { Token } from '@/domain/parser/tokenizer';
-import { createStartState, getDerivations, getNextState, type Derivation, type State } from './automaton';
+import { createStartState, getFirstDerivation, getNextState, type Derivation, type State } from './automaton';
 import { findTerms, type TermMatch } from './dictionary';
 
 export interface Match<Value> {
@@ -24,20 +24,18 @@ interface Search {
 }
 
 /** Returns null if a guard or a `build` function rejects the derivation. */
-function evaluate({ actionNodes }: Derivation, { tokens, start, path }: Search): unknown {
+function evaluate({ instructions }: Derivation, { tokens, start, path }: Search): unknown {
   const stack: unknown[] = [];
-  let termCount = 0;
-  for (const node of actionNodes) {
-    const { action } = node;
-    if (action?.type === 'terminal') {
-      if (action.hasValue) stack.push(path[termCount]?.term.values.get(node));
-      termCount++;
-    } else if (action?.type === 'build') {
+  for (let instruction = instructions; instruction; instruction = instruction.next) {
+    const { action, node, termIndex } = instruction;
+    if (action.type === 'terminal') {
+      stack.push(path[termIndex]?.term.values.get(node));
+    } else if (action.type === 'build') {
       const { build, valueCount } = action;
       const value = valueCount === 1 ? build(stack.pop()) : build(...stack.splice(stack.length - valueCount));
       if (value === null) return null;
       stack.push(value);
-    } else if (!action?.test(tokens, path[termCount - 1]?.end ?? start)) {
+    } else if (!action.test(tokens, termIndex === 0 ? start : (path[termIndex - 1]?.end ?? start))) {
       return null;
     }
   }
@@ -47,8 +45,7 @@ function evaluate({ actionNodes }: Derivation, { tokens, start, path }: Search):
 /** Makes a match that ends in `state` the best one, if it is longer or takes precedence. */
 function tryDerivations(state: State, end: number, search: Search): void {
   const { best } = search;
-  if (best && best.end > end) return;
-  for (const derivation of getDerivations(state)) {
+  for (let derivation = getFirstDerivation(state); derivation; derivation = derivation.next) {
     if (best?.end === end && best.rank <= derivation.rank) return;
     const value = evaluate(derivation, search);
     if (value === null) continue;
@@ -66,8 +63,8 @@ function searchFrom(state: State, index: number, search: Search): void {
     const nextState = match && match.end <= search.maxEnd && getNextState(state, match.term);
     if (!nextState) continue;
     search.path.push(match);
-    searchFrom(nextState, match.end, search);
-    tryDerivations(nextState, match.end, search);
+    if (match.end < search.maxEnd) searchFrom(nextState, match.end, search);
+    if (!search.best || search.best.end <= match.end) tryDerivations(nextState, match.end, search);
     search.path.pop();
   }
 }

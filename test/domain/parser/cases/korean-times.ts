@@ -12,6 +12,8 @@ export const KOREAN_TIMES: CaseTables = {
     { line: '3시쯤 은행 가기', title: '은행 가기', date: '2027-01-11', time: '15:00', ambiguous: true },
     { line: '3시경에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '15:00', ambiguous: true },
     { line: '3pm에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '15:00' },
+    { line: 'PM 3시 은행 가기', title: '은행 가기', date: '2027-01-11', time: '15:00' },
+    { line: '금일 3시 은행 가기', title: '은행 가기', date: '2027-01-11', time: '15:00', ambiguous: true },
     { line: '정오 은행 가기', title: '은행 가기', date: '2027-01-11', time: '12:00' },
     { line: '자정 은행 가기', title: '은행 가기', date: '2027-01-12', time: '00:00' },
     { line: '내일오후3시 은행 가기', title: '은행 가기', date: '2027-01-12', time: '15:00' },
@@ -21,6 +23,8 @@ export const KOREAN_TIMES: CaseTables = {
     { line: '오후다섯시반 은행 가기', title: '은행 가기', date: '2027-01-11', time: '17:30' },
     { line: '오전 열한 시 삼십 분에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '11:30' },
     { line: '6시 10분 전 은행 가기', title: '은행 가기', date: '2027-01-11', time: '17:50', ambiguous: true },
+    { line: '6시 10분 전에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '17:50', ambiguous: true },
+    { line: '6시 30분 전까지 은행 가기', title: '은행 가기', date: '2027-01-11', time: '18:30', ambiguous: true },
   ],
   'day part': [
     { line: '새벽에 은행 가기', title: '은행 가기', date: '2027-01-12', time: '06:00' },
