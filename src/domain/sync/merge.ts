@@ -15,7 +15,7 @@ export function mergeQueuedTodo(local: Todo, cloud: Todo, updatedAtBeforeTap?: I
   if (updatedAtBeforeTap !== undefined) return mergeTappedTodo(local, cloud, updatedAtBeforeTap);
   if (!isCloudVersionWinner(local, cloud)) return local;
   // On a slow clock, an edit is stamped as early as an occurrence that the app created or withdrew by itself.
-  const isEditOfOccurrence = isLive(local) && isEdited(local) && !isEdited(cloud);
+  const isEditOfOccurrence = isEdited(local) && !isEdited(cloud) && (isLive(local) || !isLive(cloud));
   return isEditOfOccurrence ? editRecord(local, {}, cloud.updatedAt + 1) : cloud;
 }
 

@@ -1,14 +1,23 @@
 import { MS_PER_DAY } from '@/domain/calendar';
 import type { Changes } from '@/domain/changes';
 import type { Instant } from '@/domain/clock';
-import { isLive, type BaseRecord, type Records, type RecordType, type Todo } from '@/domain/records';
+import { isLive, type BaseRecord, type Records, type RecordType, type Subtask, type Todo } from '@/domain/records';
 
-export const TOMBSTONE_LIFETIME_MS = 30 * MS_PER_DAY;
+const TOMBSTONE_LIFETIME_MS = 30 * MS_PER_DAY;
 
-/** Far below `TOMBSTONE_LIFETIME_MS`, so that a difference between two devices' clocks does not matter. */
-const RECENT_EDIT_MS = 7 * MS_PER_DAY;
+/** Twice this is still far below `TOMBSTONE_LIFETIME_MS`, which leaves a margin for the devices' clocks to differ. */
+const RECENT_MS = 7 * MS_PER_DAY;
 
 export type RecordPredicate = (type: RecordType, record: BaseRecord) => boolean;
+
+export function isRecent(instant: Instant | null, now: Instant): boolean {
+  return instant !== null && now - instant < RECENT_MS;
+}
+
+/** Restarts the lifetime of a tombstone that waited long for its upload, so that other devices get to see it. */
+export function renewTombstone(record: BaseRecord, now: Instant): BaseRecord {
+  return isLive(record) || isRecent(record.deletedAt, now) ? record : { ...record, deletedAt: now };
+}
 
 /** Returns the uploaded tombstones that are 30 days old, with the subtasks of such to-dos. A rule in use stays. */
 export function findExpiredRecords(records: Records, isQueued: RecordPredicate, now: Instant): Changes {
@@ -16,39 +25,49 @@ export function findExpiredRecords(records: Records, isQueued: RecordPredicate, 
     record.deletedAt !== null &&
     now - Math.max(record.deletedAt, record.updatedAt) >= TOMBSTONE_LIFETIME_MS &&
     !isQueued(type, record);
-  return selectRecords(records, isExpired, () => true);
+
+  return selectRecords(
+    records,
+    isExpired,
+    (subtask, todo) => isExpired('subtasks', subtask) || (todo !== undefined && isExpired('todos', todo)),
+  );
 }
 
 /**
- * Returns the records to remove, out of those that another device purged from the cloud. The others go back to the
- * cloud: a change that waits for upload, an edit too recent to be the one that the purged tombstone replaced, and the
- * subtasks and rule of a to-do that goes back.
+ * Returns the records to remove, out of those that were purged from the cloud. The others go back to the cloud:
+ * - A change that waits for upload.
+ * - A live record, if the device `hasFetchedRecently`. It would have seen the tombstone, so the purge raced an upload.
+ * - The subtasks and the rule of a to-do that goes back.
  */
 export function findObsoleteRecords(
   records: Records,
   isMissing: RecordPredicate,
   isQueued: RecordPredicate,
-  now: Instant,
+  hasFetchedRecently: boolean,
 ): Changes {
   const isObsolete: RecordPredicate = (type, record) =>
-    isMissing(type, record) && !isQueued(type, record) && !(isLive(record) && now - record.updatedAt < RECENT_EDIT_MS);
-  const isRestored = (todo?: Todo) => todo !== undefined && isMissing('todos', todo) && !isObsolete('todos', todo);
+    isMissing(type, record) && !isQueued(type, record) && !(isLive(record) && hasFetchedRecently);
 
-  const selected = selectRecords(records, isObsolete, isMissing);
-  const subtasks = selected.subtasks.filter((subtask) => !isRestored(records.todos.get(subtask.todoId)));
-  return { ...selected, subtasks };
+  return selectRecords(records, isObsolete, (subtask, todo) => {
+    if (!isMissing('subtasks', subtask)) return false;
+    if (!todo || !isLive(todo) || isObsolete('todos', todo)) return true;
+    return isObsolete('subtasks', subtask) && !isMissing('todos', todo);
+  });
 }
 
-/** Adds the subtasks of a selected to-do that satisfy `isCascaded`, and omits a rule that another to-do refers to. */
-function selectRecords(records: Records, isSelected: RecordPredicate, isCascaded: RecordPredicate): Required<Changes> {
-  const todos = [...records.todos.values()].filter((todo) => isSelected('todos', todo));
-  const todoIds = new Set(todos.map((todo) => todo.id));
+/** Omits a rule that a remaining to-do refers to. */
+function selectRecords(
+  records: Records,
+  isSelected: RecordPredicate,
+  isSubtaskSelected: (subtask: Subtask, todo?: Todo) => boolean,
+): Changes {
+  const todos = [...records.todos.values()];
   const isRuleInUse = (ruleId: string) =>
-    [...records.todos.values()].some((todo) => todo.repeatRuleId === ruleId && !todoIds.has(todo.id));
+    todos.some((todo) => todo.repeatRuleId === ruleId && !isSelected('todos', todo));
   return {
-    todos,
+    todos: todos.filter((todo) => isSelected('todos', todo)),
     subtasks: [...records.subtasks.values()].filter((subtask) =>
-      (todoIds.has(subtask.todoId) ? isCascaded : isSelected)('subtasks', subtask),
+      isSubtaskSelected(subtask, records.todos.get(subtask.todoId)),
     ),
     tags: [...records.tags.values()].filter((tag) => isSelected('tags', tag)),
     repeatRules: [...records.repeatRules.values()].filter(

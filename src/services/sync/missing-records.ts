@@ -1,6 +1,6 @@
 // Decides what happens to local records that are not in the cloud, and purges old tombstones.
 import { buildChanges } from '@/domain/changes';
-import { findExpiredRecords, findObsoleteRecords, type RecordPredicate } from '@/domain/sync/purge';
+import { findExpiredRecords, findObsoleteRecords, isRecent, type RecordPredicate } from '@/domain/sync/purge';
 import type { RecordRef } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
 import { getCloudId } from './cloud-format';
@@ -12,14 +12,15 @@ import { commitSyncState, getSyncState } from './sync-state';
  * zone was emptied or replaced, so nothing is removed and every missing record is uploaded again.
  */
 export async function resolveMissingRecords({ store, clock }: SyncContext): Promise<void> {
-  const { generation, fetchedGeneration, missingIds } = getSyncState(store);
+  const { generation, fetchedGeneration, fetchedAt, missingIds } = getSyncState(store);
   if (missingIds.length === 0 && generation === fetchedGeneration) return;
 
   const missingIdSet = new Set(missingIds);
   const isMissing: RecordPredicate = (type, { id }) => missingIdSet.has(getCloudId(type, id));
   const isQueued = isQueuedIn(store);
   if (generation !== null && generation === fetchedGeneration) {
-    const obsolete = findObsoleteRecords(store.getState().records, isMissing, isQueued, clock.getInstant());
+    const hasFetchedRecently = isRecent(fetchedAt, clock.getInstant());
+    const obsolete = findObsoleteRecords(store.getState().records, isMissing, isQueued, hasFetchedRecently);
     store.commit({ purgedRecords: getRecordRefs(obsolete) });
   }
   await store.flush();

@@ -14,7 +14,7 @@ const RECONCILE_BATCH_SIZE = 10;
 
 /** Fetches and merges every change. What depends on several records waits until the last page has arrived. */
 export async function pullChanges(context: SyncContext): Promise<void> {
-  const { store, sendRequest } = context;
+  const { store, clock, sendRequest } = context;
   let page: ChangePage;
   do {
     const { token } = getSyncState(store);
@@ -24,6 +24,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   } while (page.hasMore);
 
   await resolveMissingRecords(context);
+  commitSyncState(store, { fetchedAt: clock.getInstant() });
   await reconcileOccurrences(context);
 }
 

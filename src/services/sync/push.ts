@@ -1,5 +1,7 @@
 import { buildChanges } from '@/domain/changes';
+import type { Instant } from '@/domain/clock';
 import { editRecord, type BaseRecord, type RecordType } from '@/domain/records';
+import { renewTombstone } from '@/domain/sync/purge';
 import type { SyncQueueEntry } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
 import { createZoneMarker, decodeRecord, encodeRecord, getCloudId, isNewerFormat } from './cloud-format';
@@ -24,7 +26,7 @@ export interface PushResult {
 
 /** Uploads the queued records as they are now, because a later version can refer to a record that is not among them. */
 export async function pushChanges(context: SyncContext): Promise<PushResult> {
-  const { store, sendRequest } = context;
+  const { store, clock, sendRequest } = context;
   if (getSyncState(store).generation === null) await saveZoneMarker(context);
 
   const { records } = store.getState();
@@ -38,7 +40,8 @@ export async function pushChanges(context: SyncContext): Promise<PushResult> {
       const record = records[entry.type].get(entry.id);
       return record ? [{ ...entry, record }] : [];
     });
-    const result = await sendRequest((syncStore) => syncStore.saveRecords(uploads.map(createSaveRequest)));
+    const requests = uploads.map((upload) => createSaveRequest(upload, clock.getInstant()));
+    const result = await sendRequest((syncStore) => syncStore.saveRecords(requests));
     applySaveResult(store, uploads, result);
     await store.flush();
     answeredCount += result.savedIds.length + result.conflicts.length;
@@ -57,8 +60,11 @@ async function saveZoneMarker({ store, sendRequest }: SyncContext): Promise<void
 }
 
 /** A record replaces any earlier version. A tap replaces only the versions that it was applied to. */
-function createSaveRequest({ type, record, updatedAtBeforeTap }: Upload): SaveRequest {
-  return { record: encodeRecord(type, record), maxUpdatedAt: updatedAtBeforeTap ?? record.updatedAt - 1 };
+function createSaveRequest({ type, record, updatedAtBeforeTap }: Upload, now: Instant): SaveRequest {
+  return {
+    record: encodeRecord(type, renewTombstone(record, now)),
+    maxUpdatedAt: updatedAtBeforeTap ?? record.updatedAt - 1,
+  };
 }
 
 function applySaveResult(store: Store, uploads: Upload[], { savedIds, conflicts }: SaveResult): void {

@@ -1,3 +1,4 @@
+import type { Instant } from '@/domain/clock';
 import { createMetadataEntry, type Commit, type MetadataKey } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
 
@@ -15,6 +16,8 @@ export interface SyncState {
   fetchedGeneration: string | null;
   /** Null makes the next fetch a full one. */
   token: string | null;
+  /** When the last fetch finished. */
+  fetchedAt: Instant | null;
   /** The cloud ids of local records that the unfinished fetch found deleted, or has not found yet. */
   missingIds: string[];
   /** The to-dos whose next occurrence must be checked when the fetch has finished. */
@@ -30,6 +33,7 @@ const INITIAL_SYNC_STATE: SyncState = {
   generation: null,
   fetchedGeneration: null,
   token: null,
+  fetchedAt: null,
   missingIds: [],
   unreconciledTodoIds: [],
   skippedVersion: null,

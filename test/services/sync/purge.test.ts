@@ -75,12 +75,23 @@ it('keeps a to-do that the user restores during its purge', async () => {
 it('keeps an edit that is uploaded just before the other device purges the to-do', async () => {
   const { phone, tablet, todoId, advanceDays } = await launchWithDeletedTodo();
   await phone.runSync();
-  advanceDays(31);
+  advanceDays(1);
   tablet.editTodo(todoId, { title: 'Edited' });
+  advanceDays(30);
   runDuringCall(phone.syncStore, { method: 'deleteRecords', phase: 'request' }, tablet.runSync);
   await phone.runSync();
   await syncDevices(tablet, phone);
   expect(phone.getTitles()).toEqual(['Edited']);
+  expect(phone.getSubtaskTitles(todoId)).toEqual(['Step']);
+});
+
+it('gives other devices time to see a tombstone that waited 40 days for its upload', async () => {
+  const { phone, tablet, advanceDays } = await launchWithDeletedTodo();
+  advanceDays(40);
+  await tablet.runSync();
+  await syncDevices(phone);
+  await syncDevices(tablet, phone);
+  expect([phone.getTitles(), tablet.getTitles()]).toEqual([[], []]);
 });
 
 describe.each(['valid', 'expired'])('a device that returns after 40 days with its token %s', (tokenState) => {

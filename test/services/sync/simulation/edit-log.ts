@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { version as getUuidVersion } from 'uuid';
 import {
   isLive,
   RECORD_TYPES,
@@ -9,14 +10,13 @@ import {
   type Todo,
 } from '@/domain/records';
 
-const UUID_VERSION_INDEX = 14;
-
 interface Edit {
   type: RecordType;
   record: BaseRecord;
   /** Whether some device edited the record without having the latest earlier edit. */
   isOpposed: boolean;
-  isDerived: boolean;
+  /** What the user has set in this and the earlier edits of the record. A tap sets only the completion. */
+  scope: 'nothing' | 'completion' | 'record';
 }
 
 /** Whether the app wrote `record` as a consequence of an edit: a next occurrence, its subtasks, or a released rule. */
@@ -24,17 +24,17 @@ function isDerivedRecord(records: Records, type: RecordType, record: BaseRecord,
   if (type === 'tags') return false;
   if (type === 'repeatRules') return !isLive(record);
   const todo = type === 'todos' ? (record as Todo) : records.todos.get((record as Subtask).todoId)!;
-  const isAddedByUser = previous === undefined && record.id[UUID_VERSION_INDEX] === '4';
+  const isAddedByUser = previous === undefined && getUuidVersion(record.id) === 4;
   return record.updatedAt <= todo.createdAt && !isAddedByUser;
 }
 
 /** Holds the last edit of each record since all devices were equal and had `initialRecords`. */
 export function createEditLog(initialRecords: Records) {
   const lastEdits = new Map<string, Edit>();
-  const deletedIds = new Set([...initialRecords.todos.values()].filter((todo) => !isLive(todo)).map(({ id }) => id));
+  const deletedTodoIds = new Set<string>();
 
   return {
-    logAction(before: Records, after: Records) {
+    logAction(before: Records, after: Records, isTap: boolean) {
       for (const type of RECORD_TYPES) {
         for (const record of after[type].values()) {
           const previous = before[type].get(record.id);
@@ -42,20 +42,20 @@ export function createEditLog(initialRecords: Records) {
           const lastEdit = lastEdits.get(record.id);
           const hasLatestVersion = isDeepStrictEqual(previous, lastEdit?.record ?? initialRecords[type].get(record.id));
           const isOpposed = !hasLatestVersion || lastEdit?.isOpposed === true;
-          lastEdits.set(record.id, {
-            type,
-            record,
-            isOpposed,
-            isDerived: isDerivedRecord(after, type, record, previous),
-          });
-          if (!isLive(record)) deletedIds.add(record.id);
+          const userScope = isTap && lastEdit?.scope !== 'record' ? 'completion' : 'record';
+          const scope = isDerivedRecord(after, type, record, previous) ? 'nothing' : userScope;
+          lastEdits.set(record.id, { type, record, isOpposed, scope });
         }
       }
     },
-    /** The deletion of a to-do also opposes the edits of its subtasks. */
+    /** A to-do's tombstone on any device opposes the edits of its subtasks. */
+    logTombstones(records: Records) {
+      for (const todo of records.todos.values()) if (!isLive(todo)) deletedTodoIds.add(todo.id);
+    },
     getUnopposedEdits: () =>
       [...lastEdits.values()].filter(
-        ({ record, isOpposed, isDerived }) => !isOpposed && !isDerived && !deletedIds.has((record as Subtask).todoId),
+        ({ record, isOpposed, scope }) =>
+          !isOpposed && scope !== 'nothing' && !deletedTodoIds.has((record as Subtask).todoId),
       ),
   };
 }

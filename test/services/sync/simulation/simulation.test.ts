@@ -1,5 +1,5 @@
 import { getNextOccurrenceId, hasLaterOccurrence, isUntouched, isWithdrawn } from '@/domain/completion';
-import { findRepeatRule, isLive } from '@/domain/records';
+import { findRepeatRule, isLive, type BaseRecord } from '@/domain/records';
 import { getTagKey } from '@/domain/tag-name';
 import { getTagIndex } from '@/domain/tags';
 import { createWorld, type Round } from './world';
@@ -18,14 +18,26 @@ function expectEqualDevices({ devices }: Round) {
   }
 }
 
+/** Leaves out the timestamps, which a merge may change. */
+function getContent(record: BaseRecord & { completedAt?: number | null }) {
+  const timestamps = { createdAt: 0, updatedAt: 0, deletedAt: 0, completedAt: 0 };
+  return { ...record, ...timestamps, isCompleted: Boolean(record.completedAt), isDeleted: !isLive(record) };
+}
+
 function expectNoLostEdit({ devices, edits, hasSkippedWeeks, wasZoneReplaced }: Round) {
   const records = devices[0]!.getRecords();
-  for (const { type, record } of edits) {
+  for (const { type, record, scope } of edits) {
     const current = records[type].get(record.id);
     // A new zone cannot tell a purged record from one that it never had.
     const isPurgeable = hasSkippedWeeks && !isLive(record);
     if (isPurgeable && (current === undefined || wasZoneReplaced)) continue;
-    expect(current).toEqual({ ...record, updatedAt: expect.any(Number) });
+    const { isCompleted, isDeleted, ...fields } = getContent(record);
+    expect(current && getContent(current)).toMatchObject({
+      id: record.id,
+      isCompleted,
+      isDeleted,
+      ...(scope === 'record' && fields),
+    });
   }
 }
 
@@ -34,11 +46,13 @@ function expectNoDoubledTag({ devices }: Round) {
   expect(keys).toEqual([...new Set(keys)]);
 }
 
-function expectOneNextOccurrence({ devices, hasSkippedWeeks }: Round) {
+function expectOneNextOccurrence({ devices, hasSkippedWeeks, subtaskEditTodoIds }: Round) {
   const records = devices[0]!.getRecords();
   const faults = [...records.todos.values()].filter(isLive).flatMap((source) => {
     const next = records.todos.get(getNextOccurrenceId(source.id));
-    const isDoubled = source.completedAt === null && next && isLive(next) && isUntouched(records, next);
+    // The purge of a deleted subtask makes an occurrence that was rightly kept look untouched.
+    const mayBeKept = hasSkippedWeeks && subtaskEditTodoIds.has(next?.id);
+    const isDoubled = source.completedAt === null && next && isLive(next) && isUntouched(records, next) && !mayBeKept;
     const isNextAbsent = next ? isWithdrawn(next) && !hasLaterOccurrence(records, next) : !hasSkippedWeeks;
     const isEnded = source.completedAt !== null && findRepeatRule(records, source) && isNextAbsent;
     return isDoubled || isEnded ? [{ fault: isDoubled ? 'doubled' : 'ended', source, next }] : [];

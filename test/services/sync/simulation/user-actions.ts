@@ -5,8 +5,8 @@ import type { Random } from './random';
 
 const TAG_NAMES = ['work', 'Work', 'home', '장보기'];
 
-/** Performs one random user action on `device`, and returns its name. `text` is unique in the simulation. */
-export function performUserAction(device: Device, random: Random, text: string): string {
+/** Performs one random user action on `device`. `text` is unique in the simulation. */
+export function performUserAction(device: Device, random: Random, text: string) {
   const records = device.getRecords();
   const now = device.clock.getInstant();
   const todo = random.pickItem([...records.todos.values()].filter(isLive));
@@ -45,5 +45,5 @@ export function performUserAction(device: Device, random: Random, text: string):
     [1, 'deleteTag'],
   ]);
   actions[name]();
-  return `${name} ${todo?.id}`;
+  return { name, todoId: todo?.id };
 }

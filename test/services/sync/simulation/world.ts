@@ -22,6 +22,7 @@ export async function createWorld(seed: number, trace: string[]) {
   const stopFunctions = devices.map(({ service }) => service.start());
   if (random.getBoolean(0.3)) devices[2]!.clock.advanceTime(-MS_PER_DAY);
   const advanceClocks = (durationMs: number) => devices.forEach(({ clock }) => clock.advanceTime(durationMs));
+  const subtaskEditTodoIds = new Set<string | undefined>();
   let hasSkippedWeeks = false;
 
   function changeZone(change: (zone: ReturnType<typeof cloud.getZone>) => void) {
@@ -57,8 +58,10 @@ export async function createWorld(seed: number, trace: string[]) {
       const steps = {
         act() {
           const before = device.getRecords();
-          trace.push(`  ${performUserAction(device, random, `text ${trace.length}`)}`);
-          editLog.logAction(before, device.getRecords());
+          const action = performUserAction(device, random, `text ${trace.length}`);
+          trace.push(`  ${action.name} ${action.todoId}`);
+          editLog.logAction(before, device.getRecords(), action.name === 'tapWidget');
+          if (action.name.endsWith('Subtask')) subtaskEditTodoIds.add(action.todoId);
         },
         startSync: () => void device.runSync(),
         async deliverMessages() {
@@ -102,13 +105,14 @@ export async function createWorld(seed: number, trace: string[]) {
       ]);
       trace.push(`${index} ${name}`);
       advanceClocks(random.getInteger(3) * MS_PER_MINUTE);
+      devices.forEach(({ getRecords }) => editLog.logTombstones(getRecords()));
       await steps[name]();
       await waitForIdle();
     }
 
     trace.push('healNetwork');
     await healNetwork();
-    return { devices, edits: editLog.getUnopposedEdits(), hasSkippedWeeks, wasZoneReplaced };
+    return { devices, edits: editLog.getUnopposedEdits(), subtaskEditTodoIds, hasSkippedWeeks, wasZoneReplaced };
   }
 
   return { runRound, stopDevices: () => stopFunctions.forEach((stop) => stop()) };
