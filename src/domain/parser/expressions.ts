@@ -77,7 +77,7 @@ export type Meaning = {
   | { kind: 'excluded'; expression?: undefined }
 );
 
-export const EXCLUDED: Meaning = { kind: 'excluded' };
+export const EXCLUDED: Meaning = { kind: 'excluded', expression: undefined };
 
 export type Phrase = Meaning &
   TextRange & {

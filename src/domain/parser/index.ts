@@ -1,9 +1,9 @@
 // line → tokens → phrases (english/, korean/) → one date, time and repeat → schedule (resolver/) and title
-import { createDate } from '@/domain/calendar';
+import { createDate, type LocalDate } from '@/domain/calendar';
 import { getTagKey, truncateTagName } from '@/domain/tag-name';
 import { filterByContext } from './context';
 import { englishGrammar } from './english/grammar';
-import type { DayPart, Phrase } from './expressions';
+import { EXCLUDED, type DayPart, type Phrase } from './expressions';
 import { koreanGrammar } from './korean/grammar';
 import { createMatcher } from './matching/matcher';
 import { oneOf } from './pattern';
@@ -23,6 +23,13 @@ const MATCHERS = {
   en: createMatcher(englishGrammar),
   ko: createMatcher(koreanGrammar),
 };
+
+/** Sets `resolvedDate` of a date phrase, or excludes the phrase if its date does not exist or is past. */
+function resolveDatePhrase(phrase: Phrase, today: LocalDate, weekStart: number): void {
+  if (phrase.kind !== 'date') return;
+  phrase.resolvedDate = resolveDate(phrase.expression, today, weekStart);
+  if (!phrase.resolvedDate) Object.assign(phrase, EXCLUDED);
+}
 
 /** Keeps the first spelling of each tag. */
 function getTagNames(text: string, tags: readonly TextRange[]): string[] {
@@ -61,26 +68,27 @@ function overlapsAny({ start, end }: TextRange, ranges: readonly TextRange[] | u
   return ranges?.some((range) => range.start < end && start < range.end) ?? false;
 }
 
+function createUnparsedResult(title: string): ParseResult {
+  return { title, date: null, time: null, ambiguous: false, tags: [], repeat: null, spans: [] };
+}
+
 /** Reads the date, time, repeat and tags of one line. A line over `MAX_LINE_LENGTH` comes back unparsed. */
 export function parseLine(text: string, options: ParseOptions): ParseResult {
-  if (text.length > MAX_LINE_LENGTH) {
-    return { title: text, date: null, time: null, ambiguous: false, tags: [], repeat: null, spans: [] };
-  }
+  if (text.length > MAX_LINE_LENGTH) return createUnparsedResult(text);
   const { now, language, weekStart, dismissedRanges } = options;
-  const today = createDate(now.getFullYear(), now.getMonth() + 1, now.getDate());
-  const tokens = tokenize(text);
+  const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
 
-  const phrases = filterByContext(tokens, scanPhrases(MATCHERS[language], tokens)).map((phrase): Phrase => {
-    if (phrase.kind !== 'date') return phrase;
-    phrase.resolvedDate = resolveDate(phrase.expression, today, weekStart);
-    return phrase.resolvedDate ? phrase : { ...phrase, kind: 'excluded', expression: undefined };
-  });
+  const tokens = tokenize(text);
+  const tags = tokens.filter((token) => token.type === 'tag' && !isDismissed(token));
+  const phrases = filterByContext(tokens, scanPhrases(MATCHERS[language], tokens));
+  if (phrases.length === 0 && tags.length === 0) return createUnparsedResult(buildTitle(text, []));
+
+  const today = createDate(now.getFullYear(), now.getMonth() + 1, now.getDate());
+  phrases.forEach((phrase) => resolveDatePhrase(phrase, today, weekStart));
 
   // Dismissals apply after recognition, so a dismissed phrase neither splits nor changes how its neighbours are read.
-  const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
   const selection = selectPhrases(tokens, phrases, isDismissed);
   const hasDismissedTime = phrases.some((phrase) => phrase.kind === 'time' && isDismissed(phrase));
-  const tags = tokens.filter((token) => token.type === 'tag' && !isDismissed(token));
   const spans = getSpans(phrases, selection, tags);
 
   const parts: ScheduleParts = {

@@ -1,5 +1,6 @@
 // Finds the longest phrase at each word, from left to right.
 import type { Meaning, Phrase } from './expressions';
+import { findTerms } from './matching/dictionary';
 import type { Match, Matcher } from './matching/matcher';
 import type { Token } from './tokenizer';
 
@@ -89,6 +90,9 @@ export function scanPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[])
   const phrases: Phrase[] = [];
   let index = 0;
   while (index < tokens.length)
-    index = startsWord(tokens, index) ? readPhrases(matcher, tokens, index, phrases) : index + 1;
+    index =
+      findTerms(tokens, index).length > 0 && startsWord(tokens, index)
+        ? readPhrases(matcher, tokens, index, phrases)
+        : index + 1;
   return phrases;
 }

@@ -30,6 +30,7 @@ function trimPunctuationAtStart(text: string): string {
 function joinAroundPhrase(textBefore: string, textAfter: string): string {
   const left = textBefore.trimEnd();
   const right = textAfter.trimStart();
+  if (right === '') return left;
   const lastCharacter = left.slice(-1);
   const closingBracket = CLOSING_BRACKETS[lastCharacter];
   if (closingBracket && right.startsWith(closingBracket)) return joinAroundPhrase(left.slice(0, -1), right.slice(1));
@@ -46,7 +47,7 @@ function trimFinalPunctuation(title: string): string {
 }
 
 function collapseWhitespace(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  return text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 /** `spans` must be in text order. With no spans, only the white space changes. */

@@ -18,7 +18,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 const PLAIN_LINE = /^[ -~가-힣]*$/;
 const WORD = /[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u10ff\u1e00-\u1fff\u3040-\u30ff\u4e00-\u9fff]+|'s(?![a-z])/y;
 const DECOMPOSED_SYLLABLE = /[\u1100-\u1112][\u1161-\u1175][\u11a8-\u11c2]?/y;
-const URL = /(?:https?:\/\/|www\.)\S+/y;
+const WEB_ADDRESS = /(?:https?:\/\/|www\.)\S+/y;
 const EMAIL_DOMAIN = /@[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}/y;
 const QUOTATION = /"[^"\s][^"]*"|“[^“”]+”|[「『《][^「『《」』》]+[」』》]/y;
 /** A name ends at white space or punctuation, and its last character is not a period, colon or apostrophe. */
@@ -48,9 +48,9 @@ function createToken(type: TokenType, text: string, start: number, end: number):
 
 function readWith(expression: RegExp, type: TokenType, line: string, start: number): Token | undefined {
   expression.lastIndex = start;
-  return expression.test(line)
-    ? createToken(type, line.slice(start, expression.lastIndex), start, expression.lastIndex)
-    : undefined;
+  if (!expression.test(line)) return undefined;
+  const end = expression.lastIndex;
+  return createToken(type, line.slice(start, end), start, end);
 }
 
 function readNumber(line: string, start: number): Token {
@@ -78,7 +78,7 @@ function readToken(line: string, start: number, previous: Token | undefined): To
   if (isDigit(character)) return readNumber(line, start);
   if (character === '#') return readTag(line, start, previous);
   if (character === '@') return readWith(EMAIL_DOMAIN, 'verbatim', line, start);
-  const url = character === 'h' || character === 'w' ? readWith(URL, 'verbatim', line, start) : undefined;
+  const url = character === 'h' || character === 'w' ? readWith(WEB_ADDRESS, 'verbatim', line, start) : undefined;
   return (
     url ??
     readWith(WORD, 'word', line, start) ??

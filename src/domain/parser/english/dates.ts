@@ -1,17 +1,21 @@
 import { createDateOffset, createDayInMonth, createDayOffset, scaleDuration } from '@/domain/parser/builders';
-import { createWordSet, isWholeLine, type Context } from '@/domain/parser/context';
+import { createWordSet, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression } from '@/domain/parser/expressions';
 import { before, noSpace, notBefore } from '@/domain/parser/guards';
+import { integer } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, offset, unit } from './durations';
 import { calendarDate, holiday, yearOffset } from './months';
+import { numberWord } from './numbers';
 import {
   dayPart,
   DETERMINERS,
   endsClause,
   fullWeekday,
   homonymWeekday,
+  isMarkedClause,
   notRescheduling,
+  pluralWeekday,
   RANGE_WORDS,
   shortWeekday,
   weekday,
@@ -40,7 +44,7 @@ function isWeekdayAndNotWord(context: Context): boolean {
   return endsLine || previousKind === 'time' || nextKind === 'time' || (startsLine && context.isBeforePunctuation);
 }
 
-/** Thursday, this Thu, next Thursday */
+/** Thursday, this Thu, next Thursday, 3 Fridays from now */
 const namedWeekday = oneOf<DateExpression>(
   rule([oneOf(fullWeekday, shortWeekday, sequence(shortWeekday, noSpace, '.'))], (day) => ({
     type: 'weekday',
@@ -59,6 +63,11 @@ const namedWeekday = oneOf<DateExpression>(
     ],
     (modifier, day) => ({ type: 'weekday', weekday: day, modifier }),
   ),
+  rule([oneOf(integer(2, 52), numberWord), pluralWeekday, 'from now'], (count, day) => ({
+    type: 'offset',
+    days: (count - 1) * 7,
+    from: { type: 'weekday', weekday: day, modifier: 'next' },
+  })),
   rule(['[the]', weekday, 'after next'], (day) => ({
     type: 'offset',
     days: 7,
@@ -94,7 +103,7 @@ const weekend = oneOf<DateExpression>(
   rule(
     [
       lexicon({
-        'this weekend|this wknd|this coming weekend|the coming weekend|at the weekend|over the weekend': 0,
+        'this weekend|this wknd|this coming weekend|the coming weekend|coming weekend|at the weekend|over the weekend': 0,
         'next weekend|next wknd': 1,
         'the weekend after next|weekend after next': 2,
       }),
@@ -104,7 +113,7 @@ const weekend = oneOf<DateExpression>(
   rule(['the weekend|weekend'], () => ({
     type: 'weekend',
     weekOffset: 0,
-    requires: (context) => (context.hasMarker && endsClause(context)) || isWholeLine(context),
+    requires: isMarkedClause,
   })),
 );
 
@@ -191,7 +200,7 @@ export const dateRange = oneOf(
 const partOfDay = oneOf<DateExpression>(
   rule(
     [END_OF_DAY, optional(sequence('[on]', anchorDay))],
-    (date) => date ?? { ...createDayOffset(0), requires: endsClause },
+    (date) => date ?? { ...createDayOffset(0), requires: (context) => context.hasMarker || endsClause(context) },
   ),
   sequence(anchorDay, '[by]', END_OF_DAY),
   rule(['first thing', '[on]', anchorDay], (date) => ({ ...date, dayPart: 'morning' })),

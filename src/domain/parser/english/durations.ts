@@ -46,7 +46,11 @@ const amountAndUnit = oneOf(
   rule([amount, '[more]', unit], (factor, duration) => scaleDuration(duration, factor)),
   rule([amount, unit, 'and a half'], (factor, duration) => scaleDuration(duration, factor + 0.5)),
   rule(
-    [notAfter('print|model|render|draw|watch|see|scan|view', CLAUSE_LENGTH), decimal, unitLetter],
+    [
+      notAfter('print|model|render|draw|watch|see|scan|view', CLAUSE_LENGTH),
+      oneOf(decimal, lexicon({ '1/2': 0.5 })),
+      unitLetter,
+    ],
     (factor, duration) => scaleDuration(duration, factor),
   ),
   rule([integer(1, 24), 'h|hr', noSpace, twoDigitMinute], (hours, minutes) => ({ minutes: hours * 60 + minutes })),

@@ -1,12 +1,27 @@
 // Dates within a month.
 import { createDayInMonth, createMonth } from '@/domain/parser/builders';
-import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
+import {
+  createWordSet,
+  isBesidePhrase,
+  isMarkedOrBesidePhrase,
+  isWholeLine,
+  type Context,
+} from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
 import { negate, noSpace, notBefore, wordEnd } from '@/domain/parser/guards';
 import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
-import { beforeNoun, DETERMINERS, endsClause, isNotQuantity, monthName, RANGE_WORDS, weekday } from './words';
+import {
+  beforeNoun,
+  DETERMINERS,
+  endsClause,
+  isMarkedClause,
+  isNotQuantity,
+  monthName,
+  RANGE_WORDS,
+  weekday,
+} from './words';
 
 const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show|ask');
 const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
@@ -25,7 +40,7 @@ const year = oneOf<MonthExpression>(
   rule(['[,|of]', yearOffset], (value) => ({ yearOffset: value })),
 );
 
-export const relativeMonth = lexicon<MonthExpression>({
+const relativeMonth = lexicon<MonthExpression>({
   'the month|month': {},
   'this month|the current month': { monthOffset: 0 },
   'next month|the next month|the following month|the coming month|next mo': { monthOffset: 1 },
@@ -137,7 +152,14 @@ function isDayOfMonth(context: Context): boolean {
   return isNotQuantity(context) || (context.startsLine && context.hasMarker && context.nextWord !== 'floor');
 }
 
-/** the 22nd */
+/** With no "the", an ordinal may also be a birthday or a rank: "Sam's 21st", "came 2nd". */
+function isDayAndNotRank(context: Context): boolean {
+  if (context.hasMarker) return isDayOfMonth(context);
+  if (DETERMINERS.has(context.previousWord) || RANK_WORDS.has(context.previousWord)) return false;
+  return context.endsLine || (isBesidePhrase(context) && endsClause(context));
+}
+
+/** the 22nd, the twelfth, on 22nd */
 const dayAlone = oneOf<DateExpression>(
   rule(['the', ordinalInDigits, rangeEnd], (day) => createDayInMonth(day, {}, isDayOfMonth)),
   rule(['the', ordinalWord], (day) =>
@@ -147,18 +169,7 @@ const dayAlone = oneOf<DateExpression>(
       (context) => isNotQuantity(context) && (day > 3 || isMarkedOrBesidePhrase(context) || isWholeLine(context)),
     ),
   ),
-  rule([ordinalInDigits], (day) =>
-    createDayInMonth(
-      day,
-      {},
-      (context) =>
-        endsClause(context) &&
-        !DETERMINERS.has(context.previousWord) &&
-        !RANK_WORDS.has(context.previousWord) &&
-        context.nextWord !== 'and' &&
-        (isMarkedOrBesidePhrase(context) || context.endsLine),
-    ),
-  ),
+  rule([ordinalInDigits], (day) => createDayInMonth(day, {}, isDayAndNotRank)),
 );
 
 /** Only with a preposition: "buy a Christmas tree" has no date. */
@@ -177,7 +188,7 @@ export const holiday = rule(
   ],
   (date): DateExpression => ({
     ...date,
-    requires: (context) => (context.hasMarker && endsClause(context)) || isWholeLine(context),
+    requires: isMarkedClause,
   }),
 );
 

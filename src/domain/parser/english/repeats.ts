@@ -110,19 +110,13 @@ const onWeekdays = oneOf<RepeatExpression>(
   rule([EVERY, 'other|second|2nd|alternate', weekdayList, notBeforeMonth], (days) => repeatEvery({ days: 14 }, days)),
 );
 
-export const dayInMonth = oneOf<DayInMonth>(
-  ordinal,
-  sequence(ordinal, 'day'),
-  nthWeekday,
-  edgeOfMonth,
-  sequence('day', integer(1, 31)),
-);
+export const dayInMonth = oneOf<DayInMonth>(ordinal, sequence(ordinal, 'day'), nthWeekday, edgeOfMonth);
 export const EVERY_MONTH = 'every month|each month|monthly|once a month|every 1 month';
 
 /** every month on the 25th, last Friday of every month, every 25th */
 const monthly = oneOf<RepeatExpression>(
   rule([EVERY_MONTH, '[,]', '[on|by|at]', '[the]', dayInMonth, '[of the month]'], repeatOnDayInMonth),
-  rule([EVERY_MONTH, 'on|on the', integer(1, 31)], repeatOnDayInMonth),
+  rule([EVERY_MONTH, 'on|on the|on day', integer(1, 31)], repeatOnDayInMonth),
   rule(['[the|at the]', dayInMonth, '[of|in|,]', EVERY_MONTH], repeatOnDayInMonth),
   rule([EVERY, dayInMonth, 'of the month|of month|of every month|of each month'], repeatOnDayInMonth),
   rule([EVERY, oneOf<DayInMonth>(ordinal, nthWeekday, lexicon({ 'last day|month end': LAST }))], (day) => {

@@ -41,7 +41,10 @@ const clockWithLetter = rule(
 /** 18h30, 1800 hours */
 const militaryTime = oneOf(
   rule([integer(13, 23), noSpace, 'h', optional(twoDigitMinute)], (hours, minute = 0) =>
-    createClock({ hour: hours, minute }, (context) => isBesidePhrase(context) && endsClause(context)),
+    createClock(
+      { hour: hours, minute },
+      (context) => (isMarkedOrBesidePhrase(context) || isWholeLine(context)) && endsClause(context),
+    ),
   ),
   rule(['at|by', oneOf(looseClock, colonClock), 'hours|hrs|h'], (clock) => createClock({ ...clock, meridiem: '24h' })),
 );
@@ -67,7 +70,7 @@ const notAfterAt = notAfter(`${AT}|about|approx`);
 /** "By 2030" is a year and "by 20" an amount. */
 const yearOrAmount = sequence(
   'by|before|after|until|till|around',
-  oneOf(integer(2020, 2099), sequence(integer(13, 24), notBefore(':|.'))),
+  oneOf(integer(2020, 2099), sequence(notBefore(oneOf(colonClock, dottedClock)), integer(13, 24))),
 );
 
 /** An odd minute, as in "at 1742", is more often a house number. */
@@ -91,7 +94,7 @@ const hourAfterPreposition = rule(
 
 /** 9ish, 8 tonight, tomorrow morning 9, Friday 7.30, tomorrow six fifteen */
 const hourWithoutPreposition = oneOf(
-  rule([oneOf(hour, colonClock), '[-]', 'ish|sharp'], (clock) => createClock(clock, endsClause)),
+  rule([oneOf(hour, colonClock), '[-]', 'ish|sharp'], (clock) => createClock(clock, isHourAndNotQuantity)),
   rule(
     [lineStart, oneOf(hour, looseClock), before('tonight|this morning|this afternoon|this evening|tomorrow')],
     (clock) => createClock(clock),

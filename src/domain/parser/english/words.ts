@@ -1,4 +1,4 @@
-import { createWordSet, type Context } from '@/domain/parser/context';
+import { createWordSet, isWholeLine, type Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
 import { CLAUSE_LENGTH, noSpace, notAfter } from '@/domain/parser/guards';
 import { lexicon, oneOf, sequence, type Guard } from '@/domain/parser/pattern';
@@ -92,6 +92,11 @@ export const DETERMINERS = createWordSet("the|a|an|my|our|your|his|their|'s|some
 /** Returns whether no noun follows that the phrase could modify or count. */
 export function endsClause({ endsLine, isBeforePunctuation, nextKind, nextWord }: Context): boolean {
   return endsLine || isBeforePunctuation || nextKind !== undefined || FUNCTION_WORDS.has(nextWord);
+}
+
+/** The condition for a name that can also modify a noun: "on Christmas Eve", but not "for Christmas dinner". */
+export function isMarkedClause(context: Context): boolean {
+  return isWholeLine(context) || (context.hasMarker && (context.startsLine || endsClause(context)));
 }
 
 /** The condition for a bare hour or ordinal: "at 9", "the 22nd". */

@@ -45,7 +45,7 @@ const month = oneOf<MonthExpression>(
   rule([monthOffset], (value) => ({ monthOffset: value })),
 );
 
-export const dayNumber = sequence(oneOf(integer(0, 99), sinoNumber), '일');
+const dayNumber = sequence(oneOf(integer(0, 99), sinoNumber), '일');
 
 const ordinal = oneOf(
   lexicon({ '첫|첫째|첫 번째': 1, 둘째: 2, 셋째: 3, 넷째: 4, 다섯째: 5, 마지막: LAST }),
@@ -72,16 +72,20 @@ const monthAndDay = oneOf(
 );
 
 /** "1일 2회", "주 5일" and "30일 챌린지" count days. */
-function isDayAndNotCount(context: Context): boolean {
+function isDayAndNotCount(day: number, context: Context): boolean {
   if (context.hasMarker || context.nextKind) return true;
-  const isBeforeCount = /^\d/.test(context.nextWord) || COUNT_WORDS.has(context.nextWord);
+  const isBeforeCount = (day <= 3 && /^\d/.test(context.nextWord)) || COUNT_WORDS.has(context.nextWord);
   return !isBeforeCount && !isBeforeCountedNoun(context) && !QUANTIFIERS.has(context.previousWord);
 }
 
+function createDayAlone(day: number): DateExpression {
+  return createDayInMonth(day, {}, (context) => isDayAndNotCount(day, context));
+}
+
 /** 22일. In words only from 십일 on, because 오일 is also "oil" and 이 일 "this job". */
-const dayAlone = oneOf<DateExpression>(
-  rule(['[오는|다가오는|돌아오는]', integer(1, 31), '일'], (day) => createDayInMonth(day, {}, isDayAndNotCount)),
-  rule([sinoNumber, '일'], (day) => (day >= 10 && day <= 31 ? createDayInMonth(day, {}, isDayAndNotCount) : null)),
+const dayAlone = oneOf(
+  rule(['[오는|다가오는|돌아오는]', integer(1, 31), '일'], createDayAlone),
+  rule([sinoNumber, '일'], (day) => (day >= 10 && day <= 31 ? createDayAlone(day) : null)),
 );
 
 /** 12.24 and 28.12.24 are also a decimal and a version, so they need a particle, a weekday or the start of the line. */

@@ -46,6 +46,7 @@ export const everyPeriod = oneOf<Duration>(
   }),
   sequence('[매]', duration, '마다|간격으로|간격|주기로'),
   sequence(duration, '에', ONCE),
+  sequence(notBefore('매일'), '매', duration),
 );
 
 /** 매주, 매주 화요일, 격주 금요일 */

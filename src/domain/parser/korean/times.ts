@@ -1,6 +1,6 @@
 import { createClock, createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
 import { isAfterDay, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
-import type { ClockTime, DayPart, TimeExpression } from '@/domain/parser/expressions';
+import { MINUTES_PER_DAY, type ClockTime, type DayPart, type TimeExpression } from '@/domain/parser/expressions';
 import { before, noSpace } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, twoDigitMinute } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
@@ -9,8 +9,10 @@ import { nativeNumber, sinoNumber } from './numbers';
 import { createNextWordTest, dayPart } from './words';
 
 const isBeforeMealWord = createNextWordTest(
-  '메뉴|먹|식사|밥|도시락|준비|만들|차리|차려|재료|반찬|값|거리|사기|사주|뭐|굶|배송|반차',
+  '메뉴|먹|식사|밥|도시락|준비|만들|차리|차려|재료|반찬|값|거리|사기|사주|뭐|굶',
 );
+
+const isBeforeCompoundNoun = createNextWordTest('배송|반차');
 
 const hourNumber = oneOf<ClockTime>(
   digitHour,
@@ -82,7 +84,8 @@ function createRangeStart(
 /** 아침, 점심 and 저녁 are also meals, and 밤 is also a chestnut. */
 function isDayPartAndNotNoun(part: DayPart, context: Context): boolean {
   if (context.hasMarker || isWholeLine(context)) return true;
-  if (isAfterDay(context)) return !isBeforeMealWord(context);
+  const isMeal = part === 'morning' || part === 'midday' || part === 'evening';
+  if (isAfterDay(context)) return !isBeforeCompoundNoun(context) && !(isMeal && isBeforeMealWord(context));
   return context.endsLine && (part === 'afternoon' || part === 'dawn');
 }
 
@@ -100,12 +103,19 @@ const namedTime = lexicon<TimeExpression>({
   '자정|밤 자정': { ...MIDNIGHT, requires: ({ nextWord }) => !nextWord.startsWith('작용') },
 });
 
+/** 내일 이 시간 */
+const sameTime = rule(
+  [lexicon({ 내일: 1, 모레: 2, '다음 주': 7 }), '이 시간|이맘때|같은 시간'],
+  (days): TimeExpression => ({ type: 'offset', minutes: days * MINUTES_PER_DAY }),
+);
+
 export const time = oneOf<TimeExpression>(
   colonTime,
   clockTime,
   clockWithMeridiem,
   clockAfterMeridiem,
   timeRange,
+  sameTime,
   namedTime,
   dayPartAlone,
   rule([offset], createTimeOffset),

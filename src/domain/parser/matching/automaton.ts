@@ -42,7 +42,6 @@ type Starters = ReadonlySet<GrammarNode>;
 
 const terminalIds = new Map<GrammarNode, number>();
 const startersByTerminalIds = new Map<string, Starters>();
-const startersByTerm = new Map<Term, Starters>();
 
 function findStarters(term: Term): Starters {
   const terminals = [...term.values.keys()];
@@ -59,7 +58,6 @@ function findStarters(term: Term): Starters {
     starters = nodes;
     startersByTerminalIds.set(key, starters);
   }
-  startersByTerm.set(term, starters);
   return starters;
 }
 
@@ -114,7 +112,7 @@ export function createStartState(grammar: GrammarNode): State {
 
 /** Returns null if no rule continues with `term`. */
 export function getNextState(state: State, term: Term): State | null {
-  const starters = startersByTerm.get(term) ?? findStarters(term);
+  const starters = (term.starters ??= findStarters(term));
   let nextState = state.transitions.get(starters);
   if (nextState === undefined) {
     const threads = advanceThreads(state, starters);

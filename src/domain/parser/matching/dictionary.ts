@@ -7,6 +7,8 @@ import type { GrammarNode } from './grammar-node';
 export interface Term {
   /** Its value in each terminal that accepts it. */
   values: Map<GrammarNode, unknown>;
+  /** Filled in by the automaton. */
+  starters: ReadonlySet<GrammarNode> | undefined;
 }
 
 export interface TermMatch {
@@ -22,10 +24,13 @@ interface Entry {
   next: Entry | undefined;
 }
 
-/** A trie over token texts. A key starts with a space if the line may have one before that token. */
+/** A trie over token texts. */
 interface TrieNode {
-  term?: Term;
-  children?: Map<string, TrieNode>;
+  term: Term | undefined;
+  /** By a next token that may follow a space. */
+  spacedChildren: Map<string, TrieNode> | undefined;
+  /** By a next token that must follow with no space. */
+  attachedChildren: Map<string, TrieNode> | undefined;
 }
 
 const MAX_DIGIT_COUNT = 4;
@@ -48,15 +53,24 @@ export function addDigitReader(terminal: GrammarNode, read: (text: string) => un
   digitReaders.set(terminal, read);
 }
 
+function getOrAddChild(children: Map<string, TrieNode>, key: string): TrieNode {
+  const child = children.get(key) ?? { term: undefined, spacedChildren: undefined, attachedChildren: undefined };
+  children.set(key, child);
+  return child;
+}
+
 function indexEntry({ text, terminal, value }: Entry): void {
-  let node: TrieNode = { children: trieNodesByFirstToken };
-  for (const key of text.match(TRIE_KEY) ?? []) {
-    node.children ??= new Map();
-    const child = node.children.get(key) ?? { term: undefined, children: undefined };
-    node.children.set(key, child);
-    node = child;
-  }
-  node.term ??= { values: new Map() };
+  const keys = text.match(TRIE_KEY) ?? [text];
+  const node = keys
+    .slice(1)
+    .reduce(
+      (parent, key) =>
+        key.startsWith(' ')
+          ? getOrAddChild((parent.spacedChildren ??= new Map()), key.slice(1))
+          : getOrAddChild((parent.attachedChildren ??= new Map()), key),
+      getOrAddChild(trieNodesByFirstToken, keys[0]),
+    );
+  node.term ??= { values: new Map(), starters: undefined };
   node.term.values.set(terminal, value);
 }
 
@@ -70,7 +84,7 @@ function findTrieNode(text: string): TrieNode | undefined {
 }
 
 function createNumberTerm(text: string): Term {
-  const term: Term = { values: new Map() };
+  const term: Term = { values: new Map(), starters: undefined };
   digitReaders.forEach((read, terminal) => {
     const value = read(text);
     if (value !== null) term.values.set(terminal, value);
@@ -82,10 +96,10 @@ function createNumberTerm(text: string): Term {
 function collectTerms(node: TrieNode, tokens: readonly Token[], end: number, matches: TermMatch[]): void {
   if (node.term) matches.push({ term: node.term, end });
   const token = tokens[end];
-  if (!node.children || !token) return;
-  const spacedChild = node.children.get(' ' + token.text);
+  if (!token) return;
+  const spacedChild = node.spacedChildren?.get(token.text);
   if (spacedChild) collectTerms(spacedChild, tokens, end + 1, matches);
-  const attachedChild = !token.hasSpaceBefore && node.children.get(token.text);
+  const attachedChild = !token.hasSpaceBefore && node.attachedChildren?.get(token.text);
   if (attachedChild) collectTerms(attachedChild, tokens, end + 1, matches);
 }
 
@@ -95,11 +109,13 @@ export function findTerms(tokens: readonly Token[], index: number): readonly Ter
   if (!token) return NO_TERMS;
   if (token.terms) return token.terms;
 
-  const matches: TermMatch[] = [];
-  if (token.type === 'number' && token.text.length <= MAX_DIGIT_COUNT) {
-    matches.push({ term: termsByNumber.get(token.text) ?? createNumberTerm(token.text), end: index + 1 });
-  }
   const node = findTrieNode(token.text);
+  const isNumber = token.type === 'number' && token.text.length <= MAX_DIGIT_COUNT;
+  if (!node && !isNumber) return (token.terms = NO_TERMS);
+
+  const matches = isNumber
+    ? [{ term: termsByNumber.get(token.text) ?? createNumberTerm(token.text), end: index + 1 }]
+    : [];
   if (node) collectTerms(node, tokens, index + 1, matches);
   token.terms = matches;
   return matches;

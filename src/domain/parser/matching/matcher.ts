@@ -14,27 +14,31 @@ export interface Match<Value> {
 /** Returns the longest match that starts at `tokens[index]` and ends at or before `maxEnd`. */
 export type Matcher<Value> = (tokens: readonly Token[], index: number, maxEnd?: number) => Match<Value> | undefined;
 
+const INITIAL_STACK_CAPACITY = 8;
+
 interface Search {
   tokens: readonly Token[];
   start: number;
   maxEnd: number;
-  /** The terms from `start` to the current position. */
+  /** The terms from `start` on. Only the first `termCount` of the current state belong to it. */
   path: TermMatch[];
   best: Match<unknown> | undefined;
 }
 
 /** Returns null if a guard or a `build` function rejects the derivation. */
 function evaluate({ instructions }: Derivation, { tokens, start, path }: Search): unknown {
-  const stack: unknown[] = [];
+  const stack = new Array<unknown>(INITIAL_STACK_CAPACITY);
+  let size = 0;
   for (let instruction = instructions; instruction; instruction = instruction.next) {
     const { action, node, termIndex } = instruction;
     if (action.type === 'terminal') {
-      stack.push(path[termIndex]?.term.values.get(node));
+      stack[size++] = path[termIndex]?.term.values.get(node);
     } else if (action.type === 'build') {
       const { build, valueCount } = action;
-      const value = valueCount === 1 ? build(stack.pop()) : build(...stack.splice(stack.length - valueCount));
+      size -= valueCount;
+      const value = valueCount === 1 ? build(stack[size]) : build(...stack.slice(size, size + valueCount));
       if (value === null) return null;
-      stack.push(value);
+      stack[size++] = value;
     } else if (!action.test(tokens, termIndex === 0 ? start : (path[termIndex - 1]?.end ?? start))) {
       return null;
     }
@@ -62,17 +66,15 @@ function searchFrom(state: State, index: number, search: Search): void {
     const match = matches[position];
     const nextState = match && match.end <= search.maxEnd && getNextState(state, match.term);
     if (!nextState) continue;
-    search.path.push(match);
+    search.path[state.termCount] = match;
     if (match.end < search.maxEnd) searchFrom(nextState, match.end, search);
     if (!search.best || search.best.end <= match.end) tryDerivations(nextState, match.end, search);
-    search.path.pop();
   }
 }
 
 export function createMatcher<Value>({ node }: Pattern<Value>): Matcher<Value> {
   const startState = createStartState(node);
   return (tokens, start, maxEnd = tokens.length) => {
-    if (findTerms(tokens, start).length === 0) return undefined;
     const search: Search = { tokens, start, maxEnd, path: [], best: undefined };
     searchFrom(startState, start, search);
     return search.best as Match<Value> | undefined;

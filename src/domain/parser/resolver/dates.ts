@@ -68,7 +68,7 @@ function resolveDayInMonth(
 
   const monthStep = month === undefined ? 1 : 12;
   for (let stepCount = 0; stepCount < SEARCH_LIMIT; stepCount++) {
-    const date = getDayInMonth(addMonths(firstDay, stepCount * monthStep), day);
+    const date = getDayInMonth(stepCount === 0 ? firstDay : addMonths(firstDay, stepCount * monthStep), day);
     if (date && date >= today) return date;
   }
   return null;

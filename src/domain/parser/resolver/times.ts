@@ -10,7 +10,7 @@ const FIRST_MORNING_HOUR = 7;
 /** A day part settles AM/PM by covering the 12 hours from this hour: at night, 11 is 23:00 and 1 is 25:00. */
 const FIRST_HOURS: Record<DayPart, number> = { dawn: 0, morning: 0, midday: 9, afternoon: 12, evening: 13, night: 18 };
 
-export function toMinutes(time: LocalTime): number {
+function toMinutes(time: LocalTime): number {
   const { hour, minute } = getTimeParts(time);
   return hour * 60 + minute;
 }

@@ -23,6 +23,7 @@ export const ENGLISH_DATES: CaseTables = {
     { line: 'call Sam next Monday', title: 'call Sam', date: '2027-01-18' },
     { line: 'call Sam the Friday after next', title: 'call Sam', date: '2027-01-22' },
     { line: 'call Sam the following Friday', title: 'call Sam', date: '2027-01-15' },
+    { line: 'call Sam 3 Fridays from now', title: 'call Sam', date: '2027-01-29' },
     { line: 'call Sam sat', title: 'call Sam', date: '2027-01-16' },
     { line: 'call Sam on Wed.', title: 'call Sam', date: '2027-01-13' },
     { line: 'call Sam next sun', title: 'call Sam', date: '2027-01-17' },

@@ -3,6 +3,13 @@ import type { CaseTables } from './parser-case';
 export const ENGLISH_REPEATS: CaseTables = {
   'basic repeat': [
     { line: 'call Sam every day', title: 'call Sam', date: '2027-01-11', repeat: { kind: 'daily' } },
+    {
+      line: 'call Sam every day 11 pm',
+      title: 'call Sam',
+      date: '2027-01-11',
+      time: '23:00',
+      repeat: { kind: 'daily' },
+    },
     { line: 'call Sam daily', title: 'call Sam', date: '2027-01-11', repeat: { kind: 'daily' } },
     { line: 'call Sam every morning', title: 'call Sam', date: '2027-01-12', time: '09:00', repeat: { kind: 'daily' } },
     {

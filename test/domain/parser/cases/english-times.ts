@@ -10,6 +10,7 @@ export const ENGLISH_TIMES: CaseTables = {
     { line: 'call Sam 730pm', title: 'call Sam', date: '2027-01-11', time: '19:30' },
     { line: 'call Sam 18:45', title: 'call Sam', date: '2027-01-11', time: '18:45' },
     { line: 'call Sam at 17.30', title: 'call Sam', date: '2027-01-11', time: '17:30' },
+    { line: 'call Sam at 17h30', title: 'call Sam', date: '2027-01-11', time: '17:30' },
     { line: 'call Sam at 1730', title: 'call Sam', date: '2027-01-11', time: '17:30' },
     { line: 'call Sam at 9', title: 'call Sam', date: '2027-01-11', time: '21:00', ambiguous: true },
     { line: 'call Sam @ 9', title: 'call Sam', date: '2027-01-11', time: '21:00', ambiguous: true },

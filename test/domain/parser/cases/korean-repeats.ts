@@ -80,6 +80,7 @@ export const KOREAN_REPEATS: CaseTables = {
       repeat: { kind: 'weekdaySet', weekdays: [0, 6] },
     },
     { line: '3일마다 은행 가기', title: '은행 가기', date: '2027-01-11', repeat: { kind: 'everyNDays', interval: 3 } },
+    { line: '매 3일 은행 가기', title: '은행 가기', date: '2027-01-11', repeat: { kind: 'everyNDays', interval: 3 } },
     { line: '이틀마다 은행 가기', title: '은행 가기', date: '2027-01-11', repeat: { kind: 'everyNDays', interval: 2 } },
     {
       line: '사흘에 한 번씩 은행 가기',

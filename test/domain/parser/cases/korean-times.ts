@@ -53,6 +53,7 @@ export const KOREAN_TIMES: CaseTables = {
     { line: '한 시간 반 후 은행 가기', title: '은행 가기', date: '2027-01-11', time: '11:30' },
     { line: '10분 안에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '10:10' },
     { line: '1시간 30분 뒤에 은행 가기', title: '은행 가기', date: '2027-01-11', time: '11:30' },
+    { line: '내일 이 시간에 은행 가기', title: '은행 가기', date: '2027-01-12', time: '10:00' },
     { line: '이십 분 있다가 은행 가기', title: '은행 가기', date: '2027-01-11', time: '10:20' },
   ],
   'time range': [

@@ -20,6 +20,7 @@ export const WHOLE_LINES: CaseTables = {
   "a bare hour or ordinal beside a function word, punctuation or the line's start": [
     { line: 'call at 9 with Sam', title: 'call with Sam', date: '2027-01-11', time: '21:00', ambiguous: true },
     { line: 'call at 9, then shop', title: 'call, then shop', date: '2027-01-11', time: '21:00', ambiguous: true },
+    { line: 'on the weekend call Sam', title: 'call Sam', date: '2027-01-16' },
     { line: 'at 9 call Sam', title: 'call Sam', date: '2027-01-11', time: '21:00', ambiguous: true },
     { line: 'tomorrow at 9 dentist', title: 'dentist', date: '2027-01-12', time: '09:00', ambiguous: true },
     { line: 'lunch on the 22nd with Sam', title: 'lunch with Sam', date: '2027-01-22' },
@@ -31,6 +32,7 @@ export const WHOLE_LINES: CaseTables = {
     { line: 'table for 4 at 7pm', title: 'table for 4', date: '2027-01-11', time: '19:00' },
     { line: 'Friday 5 guests arrive', title: '5 guests arrive', date: '2027-01-15' },
     { line: '내일 3일치 약 받기', title: '3일치 약 받기', date: '2027-01-12' },
+    { line: '22일 2층 청소', title: '2층 청소', date: '2027-01-22' },
     { line: '3시 10명 예약', title: '10명 예약', date: '2027-01-11', time: '15:00', ambiguous: true },
   ],
   'a word beside a phrase stays in the title': [
@@ -46,6 +48,7 @@ export const WHOLE_LINES: CaseTables = {
     { line: '내일 에어컨 청소', title: '에어컨 청소', date: '2027-01-12' },
     { line: '내일 내 방 청소', title: '내 방 청소', date: '2027-01-12' },
     { line: '오늘 저녁 메뉴 정하기', title: '저녁 메뉴 정하기', date: '2027-01-11' },
+    { line: '오늘 밤 반찬 만들기', title: '반찬 만들기', date: '2027-01-11', time: '19:00' },
     { line: '매주 수학 숙제', title: '수학 숙제', date: '2027-01-11', repeat: { kind: 'weekly', weekdays: [1] } },
     { line: '매일 일 정리', title: '일 정리', date: '2027-01-11', repeat: { kind: 'daily' } },
     { line: '약 9시에 먹기', title: '약 먹기', date: '2027-01-11', time: '21:00', ambiguous: true },
