@@ -33,6 +33,10 @@ it('has each Info.plist value that Swift requires', () => {
   expect(keys.filter((key) => !getPlistValue('Hanjul/Info.plist', key))).toEqual([]);
 });
 
+it('has the purpose string that App Store Connect requires of an app that links react-native-share', () => {
+  expect(getPlistValue('Hanjul/Info.plist', 'NSPhotoLibraryUsageDescription')).toMatch(/photos/);
+});
+
 it("has package.json's version", () => {
   expect(findAll(xcconfig, /^MARKETING_VERSION = (.+)$/gm)).toEqual([packageConfig.version]);
 });

@@ -3,6 +3,9 @@ import path from 'node:path';
 import { parse } from '@bacons/xcode/json';
 import { findAll, IOS_ROOT, listIosFiles, PROJECT_ROOT, readIosFile } from './files';
 
+/** The `dstSubfolderSpec` of a Copy Files phase that copies into the bundle's resources. */
+const RESOURCES_DESTINATION = 7;
+
 const projectText = readIosFile('Hanjul.xcodeproj/project.pbxproj');
 const { objects, rootObject } = parse(projectText);
 const project = objects[rootObject];
@@ -97,6 +100,15 @@ it('copies and registers every font', () => {
 
   expect(getPhaseFiles('Hanjul', 'PBXResourcesBuildPhase')).toEqual(expect.arrayContaining(fonts));
   expect(registeredNames).toEqual(fonts.map((font) => path.basename(font)));
+});
+
+it('copies each licence text into its own directory of the app bundle', () => {
+  const copies = getPhases('Hanjul')
+    .filter((phase) => phase.dstSubfolderSpec === RESOURCES_DESTINATION)
+    .flatMap(({ files, dstPath }) => files.map((id) => [pathsById[objects[id].fileRef], dstPath]));
+  const licences = listIosFiles('../assets', /LICENSE/);
+
+  expect(copies).toEqual(licences.map((file) => [file, `Licenses/${path.basename(path.dirname(file))}`]));
 });
 
 it('builds the alternate icon that DeviceModule selects', () => {
