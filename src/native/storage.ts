@@ -5,7 +5,10 @@ import NativeFiles from './specs/NativeFiles';
 /** The library's default storage, which the earlier version of the app used. */
 export { default as legacyStorage } from '@react-native-async-storage/async-storage';
 
-/** AsyncStorage binds one SQL variable for each key of a call, and SQLite accepts at most this many. */
+/**
+ * AsyncStorage binds one SQL variable for each key of a call, and SQLite accepts at most this many. That includes
+ * `setMany`, whose transaction ends by reading all the keys back in one statement.
+ */
 export const MAX_KEYS_PER_CALL = 32_766;
 
 function splitIntoBatches<Item>(items: Item[]): Item[][] {
