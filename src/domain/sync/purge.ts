@@ -50,8 +50,9 @@ export function findObsoleteRecords(
 
   return selectRecords(records, isObsolete, (subtask, todo) => {
     if (!isMissing('subtasks', subtask)) return false;
-    if (!todo || !isLive(todo) || isObsolete('todos', todo)) return true;
-    return isObsolete('subtasks', subtask) && !isMissing('todos', todo);
+    if (todo && isMissing('todos', todo)) return isObsolete('todos', todo);
+    // A purge deletes the subtasks of a tombstone first, and they have no tombstones of their own.
+    return todo && isLive(todo) ? isObsolete('subtasks', subtask) : !isQueued('subtasks', subtask);
   });
 }
 

@@ -85,6 +85,14 @@ it('keeps an edit that is uploaded just before the other device purges the to-do
   expect(phone.getSubtaskTitles(todoId)).toEqual(['Step']);
 });
 
+it('keeps the queued subtask of a deleted to-do through a full fetch', async () => {
+  const { phone, cloud, todoId } = await launchWithDeletedTodo();
+  phone.addSubtask(todoId, 'Not uploaded');
+  cloud.getZone().expireTokens();
+  await phone.runSync();
+  expect(phone.getSubtaskTitles(todoId)).toEqual(['Step', 'Not uploaded']);
+});
+
 it('gives other devices time to see a tombstone that waited 40 days for its upload', async () => {
   const { phone, tablet, advanceDays } = await launchWithDeletedTodo();
   advanceDays(40);

@@ -48,14 +48,16 @@ export function createEditLog(initialRecords: Records) {
         }
       }
     },
-    /** A to-do's tombstone on any device opposes the edits of its subtasks. */
     logTombstones(records: Records) {
       for (const todo of records.todos.values()) if (!isLive(todo)) deletedTodoIds.add(todo.id);
     },
-    getUnopposedEdits: () =>
-      [...lastEdits.values()].filter(
-        ({ record, isOpposed, scope }) =>
-          !isOpposed && scope !== 'nothing' && !deletedTodoIds.has((record as Subtask).todoId),
-      ),
+    getUnopposedEdits(canPurge: boolean) {
+      // The subtasks of a deleted to-do go with its purge, and those of a deleted occurrence with its re-creation.
+      const isOpposedByDeletion = ({ todoId }: Subtask) =>
+        deletedTodoIds.has(todoId) && (canPurge || getUuidVersion(todoId) === 5);
+      return [...lastEdits.values()].filter(
+        ({ record, isOpposed, scope }) => !isOpposed && scope !== 'nothing' && !isOpposedByDeletion(record as Subtask),
+      );
+    },
   };
 }

@@ -32,7 +32,7 @@ function expectNoLostEdit({ devices, edits, hasSkippedWeeks, wasZoneReplaced }: 
     const isPurgeable = hasSkippedWeeks && !isLive(record);
     if (isPurgeable && (current === undefined || wasZoneReplaced)) continue;
     const { isCompleted, isDeleted, ...fields } = getContent(record);
-    expect(current && getContent(current)).toMatchObject({
+    expect(current ? getContent(current) : {}).toMatchObject({
       id: record.id,
       isCompleted,
       isDeleted,

@@ -110,9 +110,16 @@ export async function createWorld(seed: number, trace: string[]) {
       await waitForIdle();
     }
 
+    devices.forEach(({ getRecords }) => editLog.logTombstones(getRecords()));
     trace.push('healNetwork');
     await healNetwork();
-    return { devices, edits: editLog.getUnopposedEdits(), subtaskEditTodoIds, hasSkippedWeeks, wasZoneReplaced };
+    return {
+      devices,
+      edits: editLog.getUnopposedEdits(hasSkippedWeeks),
+      subtaskEditTodoIds,
+      hasSkippedWeeks,
+      wasZoneReplaced,
+    };
   }
 
   return { runRound, stopDevices: () => stopFunctions.forEach((stop) => stop()) };
