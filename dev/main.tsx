@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
-import { emulateSubmitBehavior } from './shell/submit-behavior';
+import { emulatePhoneBehavior } from './shell/phone-behavior';
 import { createPreview } from './shell/preview';
 import { PreviewPage } from './shell/PreviewPage';
 import './shell/preview.css';
 
-emulateSubmitBehavior();
+emulatePhoneBehavior();
 const preview = await createPreview();
 createRoot(document.getElementById('root') as HTMLElement).render(<PreviewPage preview={preview} />);

@@ -79,6 +79,7 @@ const BACKUP = JSON.stringify({
   subtasks: [],
   tags: [],
   repeatRules: [],
+  settings: {},
 });
 
 export const SCENES: Scene[] = [

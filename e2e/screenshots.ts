@@ -12,7 +12,7 @@ const LAYOUT_TIMEOUT_MS = 350;
 
 /** Imitates 200% Dynamic Type. Unlike the phone, it also doubles the bars and large titles, which stop at 130%. */
 async function doubleTextSize(page: Page) {
-  await page.locator('.device :is([dir=auto], input, textarea)').evaluateAll((elements) => {
+  await page.locator('.device :is([dir], [dir] > span, input, textarea)').evaluateAll((elements) => {
     const sizes = elements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` };

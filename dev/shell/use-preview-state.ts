@@ -1,13 +1,19 @@
-import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { getMoment, type Clock, type Moment } from '@/domain/clock';
 import { useObservable } from '@/shared/hooks/use-services';
 import type { ColorScheme } from '@/shared/theme/theme';
 import type { Preview } from './preview';
 
+const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
+
+function subscribeToSystemScheme(listener: () => void): () => void {
+  darkSchemeQuery.addEventListener('change', listener);
+  return () => darkSchemeQuery.removeEventListener('change', listener);
+}
+
 export function usePreviewScheme(preview: Preview): ColorScheme {
   const { scheme } = useObservable(preview.options);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSyncExternalStore(subscribeToSystemScheme, () => darkSchemeQuery.matches) ? 'dark' : 'light';
   return scheme === 'system' ? systemScheme : scheme;
 }
 

@@ -5,6 +5,7 @@ import { createEmitter } from '@/services/emitter';
 import type { Services } from '@/services/services';
 import { ServicesContext, useStoreSelector } from '@/shared/hooks/use-services';
 import { PaywallOutcomeContext, type PaywallOutcome } from '@/shared/navigation/paywall';
+import { SavedLinesContext } from '@/shared/quick-add/saved-lines';
 import { createToasts, ToastsContext } from '@/shared/screen/toasts';
 import { createTheme, ThemeContext, type ColorScheme } from '@/shared/theme/theme';
 
@@ -21,6 +22,7 @@ export function Providers({ services, colorScheme, children }: Props): ReactElem
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS } }),
   );
+  const [savedLines] = useState(() => new Map());
   const [toasts] = useState(createToasts);
   const [paywallOutcomes] = useState(createEmitter<PaywallOutcome>);
 
@@ -29,7 +31,9 @@ export function Providers({ services, colorScheme, children }: Props): ReactElem
       <QueryClientProvider client={queryClient}>
         <ToastsContext value={toasts}>
           <PaywallOutcomeContext value={paywallOutcomes}>
-            <AccentThemeProvider colorScheme={colorScheme}>{children}</AccentThemeProvider>
+            <SavedLinesContext value={savedLines}>
+              <AccentThemeProvider colorScheme={colorScheme}>{children}</AccentThemeProvider>
+            </SavedLinesContext>
           </PaywallOutcomeContext>
         </ToastsContext>
       </QueryClientProvider>

@@ -51,6 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             label={title}
+            // iOS has no trait for the role.
+            accessibilityValue={{ text: t('tabPosition', { position: index + 1, tabCount: state.routes.length }) }}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { moveSubtask } from '@/domain/detail/subtasks';
 import { getSubtasks } from '@/domain/subtask-index';
 import { useCommit } from '@/shared/hooks/use-commit';
@@ -41,6 +42,7 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 /** The screen's one scroll view, so that a drag near its edge scrolls `header` and `footer` too. */
 export function SubtaskList({ todoId, drafts, header, footer }: Props): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation('detail');
   const commit = useCommit();
   const subtasks = useStoreSelector(({ records }) => [...getSubtasks(records.subtasks, todoId)]);
@@ -67,7 +69,7 @@ export function SubtaskList({ todoId, drafts, header, footer }: Props): ReactEle
       renderScrollComponent={renderScrollView}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -89,7 +91,7 @@ export function SubtaskList({ todoId, drafts, header, footer }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 },
+  content: { paddingHorizontal: 16, paddingTop: 4 },
   header: { gap: 20 },
   caption: { paddingHorizontal: GROUP_PADDING, paddingBottom: 7 },
   footer: { gap: 20 },

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setTodoCompleted } from '@/domain/completion';
-import { interpretTitleDraft, type Field } from '@/domain/detail/drafts';
+import { interpretTitleDraft, isDraftChanged, type Field } from '@/domain/detail/drafts';
 import type { Todo } from '@/domain/records';
 import { useCommit } from '@/shared/hooks/use-commit';
 import { Chips } from '@/shared/quick-add/Chips';
@@ -17,6 +17,7 @@ import { DraftField } from './DraftField';
 
 const TITLE: Field = { kind: 'title' };
 const NOTES: Field = { kind: 'notes' };
+const NOTES_SAVE_DELAY_MS = 1000;
 
 export function TitleCard({ todo, drafts }: { todo: Todo; drafts: Drafts }): ReactElement {
   const { colors } = useTheme();
@@ -27,6 +28,15 @@ export function TitleCard({ todo, drafts }: { todo: Todo; drafts: Drafts }): Rea
   const isAnimating = useCheckAnimation(todo.id, isCompleted);
   const draft = drafts.getDraft(TITLE);
   const chips = draft ? interpretTitleDraft(draft, getContext()).chips : [];
+
+  // Notes can be long, and a crash or a force quit sends no event on which to save them.
+  const notesDraft = drafts.getDraft(NOTES);
+  const saveNotes = useEffectEvent(() => drafts.submitDraft(NOTES));
+  useEffect(() => {
+    if (!notesDraft || !isDraftChanged(notesDraft)) return;
+    const timer = setTimeout(() => saveNotes(), NOTES_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [notesDraft]);
 
   function setCompleted(isChecked: boolean): void {
     // Saved first, so that the next occurrence copies the latest text.

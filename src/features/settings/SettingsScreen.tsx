@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NavigationBar } from '@/shared/screen/NavigationBar';
 import { Screen } from '@/shared/screen/Screen';
 import { SyncSection } from '@/shared/sync/SyncSection';
@@ -12,11 +13,12 @@ import { RestoreSection } from './components/RestoreSection';
 import { TypingSection } from './components/TypingSection';
 
 export function SettingsScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   return (
     <Screen variant="grouped">
       <NavigationBar title={t('screen.settings')} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}>
         <ProSection />
         <AppearanceSection />
         <TypingSection />
@@ -30,5 +32,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 },
+  content: { gap: 20, paddingHorizontal: 16, paddingTop: 8 },
 });

@@ -68,6 +68,7 @@ function TagList({ tag, onRemoved }: { tag: Tag; onRemoved: () => void }): React
         <QuickAddBar
           ref={bar}
           placeholder={t('quickAdd:placeholder.tagList', { name: tag.name })}
+          storageKey={tag.id}
           defaults={{ tagName: tag.name }}
           isVisible={(input) => input.tags.map(getTagKey).includes(getTagKey(tag.name))}
         />

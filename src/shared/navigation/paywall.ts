@@ -15,6 +15,8 @@ export function useOpenPaywall(): (params?: StackParams['Paywall']) => Promise<P
   return useCallback(
     (params) =>
       new Promise((resolve) => {
+        // A double tap opens one Paywall, whose outcome must complete one action.
+        outcomes.emit('closed');
         const unsubscribe = outcomes.subscribe((outcome) => {
           unsubscribe();
           resolve(outcome);

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type TextInputInstance } from 'react-native';
 import type { LineDefaults } from '@/domain/quick-add/chips';
 import { editLine, EMPTY_LINE } from '@/domain/quick-add/line';
@@ -8,12 +8,11 @@ import { FieldError } from '@/shared/ui/FieldError';
 import { PILL_HIT_SLOP } from '@/shared/ui/Pill';
 import { Chips } from './Chips';
 import { QuickAddField } from './QuickAddField';
+import { SavedLinesContext } from './saved-lines';
 import { TagSuggestions } from './TagSuggestions';
 import { useAddTodo } from './use-add-todo';
 import { useLineInterpreter } from './use-line-interpreter';
 import { useLineValidator } from './use-line-validator';
-
-const HANGUL = /[\u3131-\u318E\uAC00-\uD7A3]/;
 
 export interface QuickAddBarHandle {
   focusField(): void;
@@ -26,19 +25,33 @@ interface Props {
   defaults?: LineDefaults;
   /** Returns true if the user sees the new to-do on this screen. Otherwise a toast says where it went. */
   isVisible?: (input: TodoInput) => boolean;
+  /** Keeps an unsubmitted line for the next time that the screen opens. */
+  storageKey?: string;
   onBlur?: () => void;
 }
 
 /** The line's state stays in this component, so a keystroke re-renders no list row. */
-export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => false, onBlur }: Props): ReactElement {
+export function QuickAddBar({
+  ref,
+  placeholder,
+  defaults,
+  isVisible = () => false,
+  storageKey,
+  onBlur,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const interpretLine = useLineInterpreter(defaults);
   const validateLine = useLineValidator();
   const addTodo = useAddTodo(isVisible);
   const field = useRef<TextInputInstance>(null);
-  const [line, setLine] = useState(EMPTY_LINE);
-  // The field is uncontrolled, so new text means a new field.
-  const [replacement, setReplacement] = useState({ count: 0, text: '' });
+  const savedLines = useContext(SavedLinesContext);
+  const [line, setLine] = useState(() => (storageKey && savedLines.get(storageKey)) || EMPTY_LINE);
+  useEffect(() => {
+    if (storageKey) savedLines.set(storageKey, line);
+  }, [savedLines, storageKey, line]);
+  // New text means a new field. `clear()` is dropped after a keystroke in the same frame, and can leave a Korean
+  // syllable in composition.
+  const [replacement, setReplacement] = useState({ count: 0, text: line.text });
   const [isFocused, setIsFocused] = useState(false);
   const [isSubmitRejected, setIsSubmitRejected] = useState(false);
 
@@ -52,18 +65,11 @@ export function QuickAddBar({ ref, placeholder, defaults, isVisible = () => fals
     setReplacement(({ count }) => ({ count: count + 1, text }));
   }
 
-  function clearField(text: string): void {
-    // After `clear()`, iOS can bring back a Korean syllable that was being composed. A new field has no such state.
-    if (HANGUL.test(text)) return replaceText('');
-    field.current?.clear();
-    changeText('');
-  }
-
   /** `text` comes from the native field, which can be one keystroke ahead of `line`. */
   function submitLine(text: string): void {
     if (text.trim() === '') return field.current?.blur();
     const { input } = interpretLine(editLine(line, text));
-    if (validateLine(text, input.title) === null) addTodo(input, () => clearField(text));
+    if (validateLine(text, input.title) === null) addTodo(input, () => replaceText(''));
     else setIsSubmitRejected(true);
   }
 

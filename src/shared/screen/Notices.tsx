@@ -7,7 +7,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { useToasts } from './toasts';
 import { ToastView } from './ToastView';
 
-/** The write failure and the toast, floating at the bottom of the focused screen's content. */
+/** The write failure and the toast, on the focused screen only. */
 export function Notices(): ReactElement | null {
   const { store } = useServices();
   const { t } = useTranslation();
@@ -31,5 +31,5 @@ export function Notices(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notices: { position: 'absolute', left: 16, right: 16, bottom: 4, gap: 8 },
+  notices: { gap: 8, paddingBottom: 4 },
 });

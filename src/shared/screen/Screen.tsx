@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/shared/hooks/use-is-wide';
 import { useTheme } from '@/shared/theme/theme';
@@ -9,6 +9,7 @@ import { SIZE } from '@/shared/theme/tokens';
 import { Notices } from './Notices';
 
 interface Props {
+  /** The content of a `grouped` screen scrolls under the home indicator and the keyboard, and adds its own insets. */
   variant?: 'plain' | 'grouped';
   /** Stays below the content and the toast. */
   footer?: ReactNode;
@@ -21,15 +22,17 @@ export function Screen({ variant = 'plain', footer, children }: Props): ReactEle
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isGrouped = variant === 'grouped';
   // The tab bar covers the bottom inset, and the sidebar the left one.
-  const bottom = isTab && !isWide ? 0 : insets.bottom;
+  const bottom = isGrouped || (isTab && !isWide) ? 0 : insets.bottom;
   const left = isTab && isWide ? 0 : insets.left;
 
   return (
     <KeyboardAvoidingView
+      enabled={!isGrouped}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
-      style={[styles.fill, { backgroundColor: variant === 'plain' ? colors.background : colors.groupedBackground }]}
+      style={[styles.fill, { backgroundColor: isGrouped ? colors.groupedBackground : colors.background }]}
     >
       <View
         style={[
@@ -40,7 +43,13 @@ export function Screen({ variant = 'plain', footer, children }: Props): ReactEle
         <View style={styles.column}>
           <View style={styles.fill}>
             {children}
-            <Notices />
+            <KeyboardStickyView
+              enabled={isGrouped}
+              offset={{ opened: insets.bottom }}
+              style={[styles.notices, { bottom: isGrouped ? insets.bottom : 0 }]}
+            >
+              <Notices />
+            </KeyboardStickyView>
           </View>
           {footer}
         </View>
@@ -51,6 +60,7 @@ export function Screen({ variant = 'plain', footer, children }: Props): ReactEle
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  notices: { position: 'absolute', left: 16, right: 16 },
   safeArea: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth },
 });

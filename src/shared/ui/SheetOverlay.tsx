@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -43,6 +43,17 @@ export function SheetOverlay({ isVisible, title, onClose, children }: Props): Re
   const dragOffset = useSharedValue(0);
   useEffect(() => progress.set(withTiming(isVisible ? 1 : 0, TIMING)), [isVisible, progress]);
 
+  const header = useRef<ViewInstance>(null);
+  useEffect(() => {
+    if (isVisible && header.current) AccessibilityInfo.sendAccessibilityEvent(header.current, 'focus');
+  }, [isVisible]);
+
+  /** A tap that is meant to lower the keyboard must not discard what the user typed. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
     onUpdate: (event) => dragOffset.set(Math.max(0, event.translationY)),
@@ -72,14 +83,17 @@ export function SheetOverlay({ isVisible, title, onClose, children }: Props): Re
         keyboardVerticalOffset={-bottomInset}
         style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top + 12 }]}
       >
-        <Pressable role="button" aria-label={t('close')} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="button"
+          aria-label={t('close')}
+          onPress={handleBackdropPress}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View style={[styles.card, isWide && styles.wideCard, { backgroundColor: colors.card }, cardStyle]}>
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.header}>
+            <View ref={header} accessible role="heading" collapsable={false} style={styles.header}>
               {!isWide && <View style={[styles.grabber, { backgroundColor: colors.divider }]} />}
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <Text variant="title">{title}</Text>
             </View>
           </GestureDetector>
           <ScrollView

@@ -49,9 +49,10 @@ export function SwipeRow({ itemId, actions, children }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const isOpen = openItemId === itemId;
+  if (openItemId !== null && !isOpen) setOpenItemId(null);
   useEffect(() => {
-    if (openItemId !== null && openItemId !== itemId) swipeable.current?.reset();
-  }, [itemId, openItemId]);
+    if (openRow === swipeable) swipeable.current?.reset();
+  }, [itemId]);
 
   function revealActions(): void {
     setOpenRow(swipeable);
@@ -92,13 +93,12 @@ export function SwipeRow({ itemId, actions, children }: Props): ReactElement {
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setOpenItemId(null)}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

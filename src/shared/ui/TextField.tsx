@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useTheme } from '@/shared/theme/theme';
 import { TYPOGRAPHY } from '@/shared/theme/tokens';
 import { MAX_FONT_SCALE, type TextVariant } from './Text';
@@ -13,8 +13,30 @@ interface Props extends Omit<TextInputProps, 'value' | 'maxLength' | 'children'>
 }
 
 /** An uncontrolled text input with no background. */
-export function TextField({ label, variant = 'body', style, ...props }: Props): ReactElement {
+export function TextField({
+  label,
+  variant = 'body',
+  style,
+  defaultValue,
+  onChangeText,
+  ...props
+}: Props): ReactElement {
   const { colors, accent, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const color = StyleSheet.flatten(style)?.color ?? colors.text;
+
+  // When its colour or font size changes, the native field resets to `defaultValue` and sends no event.
+  // So `defaultValue` catches up with the typed text at that moment, and at no other.
+  const appearance = `${String(color)} ${fontScale}`;
+  const [typedText, setTypedText] = useState(defaultValue);
+  const [applied, setApplied] = useState({ appearance, defaultValue });
+  if (applied.appearance !== appearance) setApplied({ appearance, defaultValue: typedText });
+
+  function changeText(text: string): void {
+    setTypedText(text);
+    onChangeText?.(text);
+  }
+
   return (
     <TextInput
       aria-label={label}
@@ -22,7 +44,9 @@ export function TextField({ label, variant = 'body', style, ...props }: Props): 
       placeholderTextColor={colors.secondaryText}
       selectionColor={accent.fill}
       keyboardAppearance={scheme}
-      style={[styles[variant], !props.multiline && styles.singleLine, { color: colors.text }, style]}
+      defaultValue={applied.defaultValue}
+      onChangeText={changeText}
+      style={[styles[variant], !props.multiline && styles.singleLine, { color }, style]}
       {...props}
     />
   );

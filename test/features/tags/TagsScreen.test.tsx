@@ -1,7 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteTag } from '@/domain/tags';
 import { createTag, createTodo } from '../../support/records';
-import { advanceTimers, press, renderApp, runAccessibilityAction, submitLine } from '../../support/render-app';
+import {
+  advanceTimers,
+  press,
+  renderApp,
+  runAccessibilityAction,
+  submitLine,
+  typeLine,
+  getBarField,
+} from '../../support/render-app';
 
 const work = createTag('work');
 const home = createTag('home');
@@ -82,6 +90,17 @@ describe('the tag list', () => {
 
     expect(screen.getByRole('checkbox', { name: 'book a room' })).toBeOnTheScreen();
     expect(screen.getByText('2 open')).toBeOnTheScreen();
+  });
+
+  it('keeps an unsubmitted line after going back', async () => {
+    await renderTags();
+    await press('work, 1 open');
+    await typeLine('book a room');
+
+    await press('Back');
+    await press('work, 1 open');
+
+    expect(getBarField()).toHaveDisplayValue('book a room');
   });
 
   it('says so when its tag is deleted elsewhere', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as rowDetails from '@/shared/todo-list/use-row-details';
 import { createTag, createTodo } from '../../support/records';
 import { advanceTimers, getBarField, press, renderApp, submitLine, typeLine } from '../../support/render-app';
@@ -102,6 +102,18 @@ it('saves an advanced repeat at once with Pro', async () => {
 
   expect(app.getTodos()).toHaveLength(1);
   expect(screen.getByRole('button', { name: 'gym, Mon, Wed, Fri' })).toBeOnTheScreen();
+});
+
+it('adds one to-do when the line is submitted twice before the Paywall appears', async () => {
+  const app = await renderApp();
+  const text = 'gym every Mon/Wed/Fri';
+  await typeLine(text);
+  const { onSubmitEditing } = getBarField().props;
+
+  await act(async () => [1, 2].forEach(() => onSubmitEditing({ nativeEvent: { text } })));
+  await press('Save without the repeat');
+
+  expect(app.getTodos()).toHaveLength(1);
 });
 
 describe('rows that re-render', () => {

@@ -20,6 +20,7 @@ export const en = {
     orange: 'Orange',
     green: 'Green',
   },
+  tabPosition: 'Tab {{position}} of {{tabCount}}',
   todoDeleted: 'To-do deleted',
   writeFailed: 'Your latest changes aren’t saved yet. Your device may be out of space.',
   readFailed: {
@@ -44,6 +45,7 @@ export const ko: typeof en = {
   undo: '실행 취소',
   screen: { today: '오늘', upcoming: '예정', tags: '태그', settings: '설정' },
   color: { mint: '민트', blue: '파랑', indigo: '남색', purple: '보라', red: '빨강', orange: '주황', green: '초록' },
+  tabPosition: '탭, {{tabCount}}개 중 {{position}}번째',
   todoDeleted: '할 일을 삭제했어요',
   writeFailed: '변경 사항을 아직 저장하지 못했어요. 기기의 저장 공간을 확인해 주세요.',
   readFailed: {
