@@ -1,4 +1,4 @@
-import { expect, openPreview, test } from './fixtures';
+import { expect, openPreview, submitLine, test } from './fixtures';
 
 test('a swiped row is deleted and comes back with Undo', async ({ page }) => {
   await openPreview(page);
@@ -23,4 +23,12 @@ test('a list of 10,000 to-dos mounts only the rows near the screen', async ({ pa
 
   await expect(page.getByRole('heading', { name: /^Tomorrow/ })).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});
+
+test('a long list scrolls to an added to-do', async ({ page }) => {
+  await openPreview(page, { data: 'large' });
+
+  await submitLine(page, 'buy stamps');
+
+  await expect(page.getByRole('checkbox', { name: 'buy stamps' })).toBeInViewport();
 });

@@ -41,6 +41,7 @@ function TagList({ tag, onRemoved }: { tag: Tag; onRemoved: () => void }): React
   const records = useStoreSelector((state) => state.records);
   const { pausedIds, pauseRow } = usePausedIds();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
+  const [addedTodoId, setAddedTodoId] = useState<string>();
   const bar = useRef<QuickAddBarHandle>(null);
   useFocusRequest(bar);
 
@@ -68,6 +69,7 @@ function TagList({ tag, onRemoved }: { tag: Tag; onRemoved: () => void }): React
         <QuickAddBar
           ref={bar}
           placeholder={t('quickAdd:placeholder.tagList', { name: tag.name })}
+          onAdd={setAddedTodoId}
           storageKey={tag.id}
           defaults={{ tagName: tag.name }}
           isVisible={(input) => input.tags.map(getTagKey).includes(getTagKey(tag.name))}
@@ -83,7 +85,13 @@ function TagList({ tag, onRemoved }: { tag: Tag; onRemoved: () => void }): React
           <EmptyState icon="tag" palette={palette} title={t('emptyList.title')} message={t('emptyList.message')} />
         </CenteredContent>
       ) : (
-        <TodoList sections={sections} pausedIds={pausedIds} pauseRow={pauseRow} hiddenTagId={tag.id} />
+        <TodoList
+          sections={sections}
+          pausedIds={pausedIds}
+          pauseRow={pauseRow}
+          addedTodoId={addedTodoId}
+          hiddenTagId={tag.id}
+        />
       )}
       <Sheet isOpen={isEditorOpen} title={t('edit')} onClose={() => setIsEditorOpen(false)}>
         <TagEditor tag={tag} onSaved={() => setIsEditorOpen(false)} onRemoved={onRemoved} />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countOpenTodos, getTodayList } from '@/domain/lists';
 import { useServices, useStoreSelector, useToday } from '@/shared/hooks/use-services';
@@ -23,6 +23,7 @@ export function TodayScreen(): ReactElement {
   const hasOpenRows = overdue.length + dueToday.length > 0;
   const isEmpty = !hasOpenRows && completed.length === 0;
 
+  const [addedTodoId, setAddedTodoId] = useState<string>();
   const bar = useRef<QuickAddBarHandle>(null);
   const isKeyboardDismissed = useRef(false);
   useFocusRequest(bar);
@@ -55,6 +56,7 @@ export function TodayScreen(): ReactElement {
           placeholder={t('quickAdd:placeholder.today')}
           defaults={{ date: today.date }}
           isVisible={(input) => input.date !== null && input.date <= today.date}
+          onAdd={setAddedTodoId}
           onBlur={() => (isKeyboardDismissed.current = true)}
         />
       }
@@ -75,6 +77,7 @@ export function TodayScreen(): ReactElement {
           sections={sections}
           pausedIds={pausedIds}
           pauseRow={pauseRow}
+          addedTodoId={addedTodoId}
           header={
             hasOpenRows ? null : <EmptyState icon="doneAll" title={t('allDone.title')} message={t('allDone.message')} />
           }

@@ -21,6 +21,7 @@ export function UpcomingScreen(): ReactElement {
   const todos = useStoreSelector(({ records }) => records.todos);
   const { pausedIds, pauseRow } = usePausedIds();
   const [isLaterExpanded, setIsLaterExpanded] = useState(false);
+  const [addedTodoId, setAddedTodoId] = useState<string>();
   const bar = useRef<QuickAddBarHandle>(null);
 
   const { days, later, noDate } = getUpcomingList(todos, today, pausedIds);
@@ -41,7 +42,7 @@ export function UpcomingScreen(): ReactElement {
   ];
 
   return (
-    <Screen footer={<QuickAddBar ref={bar} placeholder={t('quickAdd:placeholder.upcoming')} />}>
+    <Screen footer={<QuickAddBar ref={bar} onAdd={setAddedTodoId} placeholder={t('quickAdd:placeholder.upcoming')} />}>
       <TabHeader
         title={t('common:screen.upcoming')}
         subtitle={t('upcomingSubtitle', { dayCount: UPCOMING_DAY_COUNT })}
@@ -54,7 +55,7 @@ export function UpcomingScreen(): ReactElement {
           </EmptyState>
         </CenteredContent>
       ) : (
-        <TodoList sections={sections} pausedIds={pausedIds} pauseRow={pauseRow} />
+        <TodoList sections={sections} pausedIds={pausedIds} pauseRow={pauseRow} addedTodoId={addedTodoId} />
       )}
     </Screen>
   );

@@ -27,6 +27,7 @@ interface Props {
   isVisible?: (input: TodoInput) => boolean;
   /** Keeps an unsubmitted line for the next time that the screen opens. */
   storageKey?: string;
+  onAdd?: (todoId: string) => void;
   onBlur?: () => void;
 }
 
@@ -37,6 +38,7 @@ export function QuickAddBar({
   defaults,
   isVisible = () => false,
   storageKey,
+  onAdd,
   onBlur,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -65,11 +67,16 @@ export function QuickAddBar({
     setReplacement(({ count }) => ({ count: count + 1, text }));
   }
 
+  function finishAdd(todoId: string): void {
+    replaceText('');
+    onAdd?.(todoId);
+  }
+
   /** `text` comes from the native field, which can be one keystroke ahead of `line`. */
   function submitLine(text: string): void {
     if (text.trim() === '') return field.current?.blur();
     const { input } = interpretLine(editLine(line, text));
-    if (validateLine(text, input.title) === null) addTodo(input, () => replaceText(''));
+    if (validateLine(text, input.title) === null) addTodo(input, finishAdd);
     else setIsSubmitRejected(true);
   }
 

@@ -12,7 +12,9 @@ import { useToasts } from '@/shared/screen/toasts';
  * Returns a function that saves `input` and then calls `onSaved`. A repeat that needs Pro goes through the Paywall.
  * A toast says where the to-do went unless `isVisible` says that the screen shows it.
  */
-export function useAddTodo(isVisible: (input: TodoInput) => boolean): (input: TodoInput, onSaved: () => void) => void {
+export function useAddTodo(
+  isVisible: (input: TodoInput) => boolean,
+): (input: TodoInput, onSaved: (todoId: string) => void) => void {
   const { store, formatter } = useServices();
   const { t } = useTranslation('quickAdd');
   const { hideToast } = useToasts();
@@ -34,8 +36,9 @@ export function useAddTodo(isVisible: (input: TodoInput) => boolean): (input: To
       // The previous add's Undo could delete a tag that this to-do uses.
       hideToast();
       const undoMessage = isVisible(savedInput) ? undefined : describeDestination(savedInput.date);
-      commit((records, now) => addTodo(records, createUuid(), savedInput, now.instant), undoMessage);
-      onSaved();
+      const todoId = createUuid();
+      commit((records, now) => addTodo(records, todoId, savedInput, now.instant), undoMessage);
+      onSaved(todoId);
     }
 
     const { repeat } = input;

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PausedIds } from '@/domain/lists';
 import type { Todo } from '@/domain/records';
@@ -27,14 +27,30 @@ interface Props {
   pausedIds: PausedIds;
   pauseRow: (todoId: string) => void;
   hiddenTagId?: string;
+  /** The list scrolls to this to-do when the id changes. */
+  addedTodoId?: string;
   header?: ReactElement | null;
 }
 
-export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, header }: Props): ReactElement {
+export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, addedTodoId, header }: Props): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
   const cellAnimation = useCellAnimation();
   const actions = useRowActions(pauseRow, cellAnimation.enable);
+
+  const items = sections.flatMap(createItems);
+
+  const revealRow = useEffectEvent((todoId: string) => {
+    const index = items.findIndex((item) => item.key === todoId);
+    if (index === -1 || !list.current) return;
+    // The first and last visible rows can be mostly hidden.
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (index <= startIndex || index >= endIndex)
+      void list.current.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    if (addedTodoId) revealRow(addedTodoId);
+  }, [addedTodoId]);
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item.type === 'header') return <SectionHeader {...item.header} />;
@@ -53,7 +69,7 @@ export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, header }:
     <CellAnimationContext value={cellAnimation.isEnabled}>
       <FlashList
         ref={list}
-        data={sections.flatMap(createItems)}
+        data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
