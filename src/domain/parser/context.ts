@@ -59,7 +59,7 @@ export function isText({ type }: Token): boolean {
   return type !== 'symbol' && type !== 'tag';
 }
 
-function hasTextBetween(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
+export function hasTextBetween(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
   for (let index = startIndex; index < endIndex; index++) {
     const token = tokens[index];
     if (token && isText(token)) return true;

@@ -42,7 +42,9 @@ export type DateExpression = Qualifiers &
     | { type: 'weekday'; weekday: number; modifier?: 'this' | 'next' }
     /** With no `weekday`, the first day of the week. */
     | { type: 'week'; weekOffset: number; weekday?: number }
-    | { type: 'weekend' | 'endOfWeek'; weekOffset: number }
+    /** With no `weekday`, Saturday. */
+    | { type: 'weekend'; weekOffset: number; weekday?: number }
+    | { type: 'endOfWeek'; weekOffset: number }
     | ({ type: 'dayInMonth'; day: DayInMonth } & MonthExpression)
   );
 

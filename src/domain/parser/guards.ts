@@ -1,3 +1,4 @@
+import { hasTextBetween } from './context';
 import { createMatcher } from './matching/matcher';
 import { literal, type Guard, type Pattern } from './pattern';
 
@@ -7,6 +8,9 @@ export const CLAUSE_LENGTH = 10;
 export const noSpace: Guard = (tokens, index) => tokens[index]?.hasSpaceBefore === false;
 
 export const lineStart: Guard = (_tokens, index) => index === 0;
+
+/** Holds if only punctuation and tags follow. */
+export const lineEnd: Guard = (tokens, index) => !hasTextBetween(tokens, index, tokens.length);
 
 export const wordEnd: Guard = (tokens, index) => {
   const token = tokens[index];

@@ -68,6 +68,10 @@ test('"Sunday this week" is the coming Sunday when the week starts on Sunday', (
   expect(parse('Sunday this week', { weekStart: 0 }).date).toBe('2027-01-17');
 });
 
+test('the Sunday of next weekend follows its Saturday when the week starts on Sunday', () => {
+  expect(parse('다음 주말 일요일', { weekStart: 0 }).date).toBe('2027-01-24');
+});
+
 test.each([
   ['in a month', new Date(2027, 0, 31, 10, 0), '2027-02-28', null],
   ['on the 30th', new Date(2027, 0, 31, 10, 0), '2027-03-30', null],

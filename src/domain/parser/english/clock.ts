@@ -7,7 +7,7 @@ import { numberWord, oneToNine } from './numbers';
 
 const hourWord = rule([numberWord], (hour): ClockTime | null => (hour <= 12 ? { hour, minute: 0 } : null));
 export const hour = oneOf(digitHour, hourWord);
-const meridiem = lexicon({ 'am|a.m|a.m.|a. m.|a m': 'am', 'pm|p.m|p.m.|p. m.|p m': 'pm' });
+const meridiem = lexicon({ 'am|a.m|a.m.|a. m.|a m|in the am': 'am', 'pm|p.m|p.m.|p. m.|p m|in the pm': 'pm' });
 
 const spokenMinute = oneOf(
   rule([numberWord], (minute) => (minute >= 10 && minute < 60 ? minute : null)),

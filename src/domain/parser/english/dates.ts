@@ -1,7 +1,7 @@
 import { createDateOffset, createDayInMonth, createDayOffset, scaleDuration } from '@/domain/parser/builders';
 import { createWordSet, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression } from '@/domain/parser/expressions';
-import { before, noSpace, notBefore } from '@/domain/parser/guards';
+import { before, lineEnd, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { integer } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, offset, unit } from './durations';
@@ -21,18 +21,27 @@ import {
   weekday,
 } from './words';
 
-const END_OF_DAY = 'eod|cob|end of day|end of the day|the end of the day|close of business|end of business';
+const END_OF_DAY =
+  'eod|cob|end of day|end of the day|the end of the day|end of today|the end of today|close of business|end of business';
+
+/** In "leave early tomorrow" and "work late tonight" the adverb is part of the title. */
+const notAfterVerbWithAdverb = notAfter('leave|finish|arrive|start|wake|up|in|work|stay|home|bed|open|close');
 
 export const relativeDay = oneOf<DateExpression>(
   lexicon({
     'today|tdy|2day|todya|later today': createDayOffset(0),
-    'tonight|tonite|2nite|tonigth|later tonight|late tonight': { ...createDayOffset(0), dayPart: 'night' },
-    'tomorrow|tmr|tmrw|tmw|tmoro|tomo|tomoz|2moro|2morrow|tommorow|tomorow|tommorrow|tomorrw|tomorro|tomrrow|early tomorrow':
+    'tonight|tonite|2nite|tonigth|later tonight': { ...createDayOffset(0), dayPart: 'night' },
+    'tomorrow|tmr|tmrw|tmw|tmoro|tomo|tomoz|2moro|2morrow|tommorow|tomorow|tommorrow|tomorrw|tomorro|tomrrow':
       createDayOffset(1),
   }),
+  rule([notAfterVerbWithAdverb, 'early tomorrow'], () => createDayOffset(1)),
+  rule([notAfterVerbWithAdverb, 'late tonight'], () => ({ ...createDayOffset(0), dayPart: 'night' })),
   rule(['[the]', 'day after', 'tomorrow|tmr|tmrw|tommorow|tomorow|tommorrow|next'], () => createDayOffset(2)),
   rule(
-    ['this|later this|early this|late this', oneOf(dayPart, lexicon({ 'am|a.m.': 'morning', 'pm|p.m.': 'afternoon' }))],
+    [
+      'this|later this|early this|late this',
+      oneOf(dayPart, lexicon({ 'am|a.m.': 'morning', noon: 'midday', 'pm|p.m.': 'afternoon' })),
+    ],
     (part) => ({ ...createDayOffset(0), dayPart: part }),
   ),
 );
@@ -133,11 +142,17 @@ const namedPeriod = oneOf<DateExpression>(
     createDayInMonth(LAST, { month: 12, yearOffset: year }),
   ),
   lexicon({
-    'eow|later this week|by this week|within this week|within the week': { type: 'endOfWeek', weekOffset: 0 },
-    'by this month|within this month|within the month': createDayInMonth(LAST),
+    "eow|week's end|later this week|sometime this week|by this week|within this week|within the week": {
+      type: 'endOfWeek',
+      weekOffset: 0,
+    },
+    'by this month|sometime this month|within this month|within the month': createDayInMonth(LAST),
     'next month|nxt month': createDayInMonth(1, { monthOffset: 1 }),
     'the month after next|month after next': createDayInMonth(1, { monthOffset: 2 }),
-    'eom|month end|month-end': { ...createDayInMonth(LAST), requires: endsClause },
+    "eom|month end|month-end|month's end|at month end|at month's end": {
+      ...createDayInMonth(LAST),
+      requires: endsClause,
+    },
     'next year|early next year|start of next year|the start of next year|beginning of next year|the beginning of next year':
       createDayInMonth(1, { month: 1, yearOffset: 1 }),
     'eoy|year end|year-end': { ...createDayInMonth(LAST, { month: 12 }), requires: endsClause },
@@ -166,6 +181,15 @@ const dateWithWeekday = oneOf<DateExpression>(
   rule([oneOf(calendarDate, relativeDay), weekdayNote], (date) => ({ ...date, requires: undefined })),
 );
 
+/** Thu 21, Thu 21 at 3pm. A number up to 12 could be an hour. */
+const weekdayAndDayNumber = oneOf(
+  rule([weekday, integer(13, 31), lineEnd], (_weekday, day) => createDayInMonth(day)),
+  rule([weekday, integer(13, 31), before('at|@|,')], (_weekday, day) => createDayInMonth(day)),
+);
+
+/** the week of March 8 */
+const weekOfDate = sequence('[the|in the|during the]', 'week of|week commencing|week beginning|w/c', calendarDate);
+
 const singleDay = oneOf(
   relativeDay,
   namedWeekday,
@@ -174,6 +198,8 @@ const singleDay = oneOf(
   namedPeriod,
   calendarDate,
   dateWithWeekday,
+  weekdayAndDayNumber,
+  weekOfDate,
   holiday,
 );
 
@@ -185,8 +211,10 @@ const dayOffset = oneOf(
   rule([offset], (value) => createDateOffset(value)),
   rule(['[in]', distance, 'from|after', anchorDay], createDateOffset),
   rule([distance, 'before', anchorDay], (value, from) => createDateOffset(scaleDuration(value, -1), from)),
-  rule(['a week|one week', before('on|today|tomorrow'), '[on]', oneOf(relativeDay, namedWeekday)], (from) =>
-    createDateOffset({ days: 7 }, from),
+  rule(['a week|one week', before('today|tomorrow'), relativeDay], (from) => createDateOffset({ days: 7 }, from)),
+  rule(
+    [notAfter('for'), lexicon({ 'a week|one week': 7, 'two weeks|2 weeks|a fortnight': 14 }), 'on', namedWeekday],
+    (days, from) => createDateOffset({ days }, from),
   ),
 );
 

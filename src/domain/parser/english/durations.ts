@@ -38,6 +38,7 @@ const amount = oneOf(
     'a quarter of an|quarter of an|a quarter|quarter|1/4': 0.25,
     'three quarters of an|three-quarters of an|3/4|3/4 of an': 0.75,
   }),
+  rule(['a hundred|one hundred', '[and]', numberWord], (rest) => 100 + rest),
   rule([count, '-|~|to|or', count], (least, most) => (least < most ? least : null)),
   rule([count, 'and a half|and half|1/2|½'], (whole) => whole + 0.5),
 );
@@ -62,7 +63,7 @@ export const duration = rule([list(amountAndUnit, '[and|,|, and]', 3)], sumDurat
 // In "hand in 2 weeks notice" and "fit in 20 minutes of yoga" the duration is not an offset.
 const notAfterPhrasalVerb = notAfter('put|fit|squeeze|hand|get|pack');
 const notBeforeNoun = notBefore(
-  'blocks|intervals|increments|chunks|slots|sessions|bursts|sprints|segments|steps|shifts|of|notice|spa|bag|pack|planner|trial',
+  'blocks|intervals|increments|chunks|slots|sessions|bursts|sprints|segments|steps|shifts|of|notice|spa|bag|pack|planner|trial|late|early',
 );
 
 /** in 4 days, in 2 weeks' time, 10 minutes from now, 4 days later */
@@ -72,7 +73,7 @@ export const offset = oneOf(
     'in|within|after|in the next|within the next',
     '[about|around|roughly|approx|approximately|exactly|like|just|another|~]',
     duration,
-    "[time|'s time|' time|from now|or so]",
+    "[time|'s time|' time|from now|or so|or two]",
     notBeforeNoun,
   ),
   sequence('[about|around]', duration, 'from now|from right now|later|hence'),

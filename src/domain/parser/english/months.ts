@@ -13,6 +13,7 @@ import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numer
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { numberWord, ordinal, ordinalInDigits, ordinalWord } from './numbers';
 import {
+  afterNoun,
   beforeNoun,
   DETERMINERS,
   endsClause,
@@ -23,7 +24,7 @@ import {
   weekday,
 } from './words';
 
-const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show|ask');
+const VERBS_OF_GIVING = createWordSet('give|lend|send|pay|owe|buy|get|bring|show|ask|tell|teach|offer|hand');
 const RANK_WORDS = createWordSet('came|come|finish|finished|place|placed|ranked|and|&|her');
 
 const notBeforeTime = notBefore("am|pm|a.m|p.m|oclock|o'clock");
@@ -53,7 +54,7 @@ const anyMonth = oneOf(relativeMonth, namedMonth);
 const dayInDigits = sequence(integer(0, 99), notBeforeTime, notBeforeClock);
 const dayNumber = oneOf(dayInDigits, ordinalInDigits);
 const dayInWords = oneOf(ordinalWord, sequence(numberWord, notBeforeTime));
-const notBeforeCountedNoun = notBefore('thing|aid|times|dollars|pounds|euros|bucks|quid|more|%');
+const notBeforeCountedNoun = notBefore('thing|things|aid|times|dollars|pounds|euros|bucks|quid|more|%');
 const rangeEnd = optional(sequence(RANGE_WORDS, '[the]', dayNumber));
 
 export const nthWeekday = rule(
@@ -118,6 +119,10 @@ const dayThenMonth = oneOf(
   rule(
     ['[the]', ordinalInDigits, '[of]', monthName, shortYear, negate(beforeNoun), notBeforeClock],
     (day, month, inYear) => createDayInMonth(day, { month, year: inYear }),
+  ),
+  // "On 12 Feb 28" has a year, whereas "room 12 Feb 28" has none. A number up to 24 could be an hour.
+  rule([negate(afterNoun), dayInDigits, monthName, integer(25, 99), negate(beforeNoun)], (day, month, inYear) =>
+    createDayInMonth(day, { month, year: 2000 + inYear }),
   ),
 );
 

@@ -30,7 +30,13 @@ const anyWeekday = oneOf(weekday, pluralWeekday);
 const weekdayGroup = oneOf<number[]>(
   rule([anyWeekday], (day) => [day]),
   rule([anyWeekday, RANGE_WORDS, anyWeekday], getWeekdayRange),
-  lexicon({ 'weekday|weekdays|week day': WEEKDAYS, 'weekend|weekends': WEEKEND, mwf: [1, 3, 5], 'm-f': WEEKDAYS }),
+  lexicon({
+    'weekday|weekdays|week day': WEEKDAYS,
+    'weekend|weekends': WEEKEND,
+    'mwf|m/w/f': [1, 3, 5],
+    't/th|tu/th|tth': [2, 4],
+    'm-f': WEEKDAYS,
+  }),
 );
 
 /** Mon/Wed/Fri, Tue and Thu, Monday to Friday */
@@ -106,7 +112,11 @@ const onWeekdays = oneOf<RepeatExpression>(
   rule([list(weekday, '/', 7)], (days) =>
     days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
   ),
+  rule([list(weekday, '[,|and|, and|&]', 7)], (days) =>
+    days.length > 2 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
+  ),
   rule([weekdayList, pluralDayPart], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
+  rule(['alternate|alternating', pluralWeekday], (day) => repeatEvery({ days: 14 }, [day])),
   rule([EVERY, 'other|second|2nd|alternate', weekdayList, notBeforeMonth], (days) => repeatEvery({ days: 14 }, days)),
 );
 

@@ -1,9 +1,16 @@
 import { createClock, createTimeOffset } from '@/domain/parser/builders';
-import { isAfterDay, isBesidePhrase, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
+import {
+  addCondition,
+  isAfterDay,
+  isBesidePhrase,
+  isMarkedOrBesidePhrase,
+  isWholeLine,
+  type Context,
+} from '@/domain/parser/context';
 import { MINUTES_PER_DAY, type ClockTime, type TimeExpression } from '@/domain/parser/expressions';
 import { after, before, CLAUSE_LENGTH, lineStart, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, isLabelled, twoDigitMinute } from '@/domain/parser/numeric';
-import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
+import { digits, lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import {
   anyClock,
   clockWithMeridiem,
@@ -30,8 +37,8 @@ function isTimeAndNotCode({ hour, minute, meridiem }: ClockTime, context: Contex
 /** 3p, 9:30a */
 const clockWithLetter = rule(
   [oneOf(digitHour, colonClock), noSpace, lexicon({ a: 'am', p: 'pm' })],
-  (digits, meridiem) => {
-    const clock = { ...digits, meridiem };
+  (bareClock, meridiem) => {
+    const clock = { ...bareClock, meridiem };
     return clock.hour >= 1 && clock.hour <= 12
       ? createClock(clock, (context) => isTimeAndNotCode(clock, context))
       : null;
@@ -64,8 +71,9 @@ const notAfterAmountVerb = notAfter(
   CLAUSE_LENGTH,
 );
 
-const AT = 'at|@|around|at around|at about|at approx|by|by about|by around|before|after|until|till';
-const notAfterAt = notAfter(`${AT}|about|approx`);
+const AT = 'at|@|at around|at about|at approx';
+const BY_OR_AROUND = 'by|by about|around|before|after|until|till';
+const notAfterAt = notAfter(`${AT}|${BY_OR_AROUND}|about|approx`);
 
 /** "By 2030" is a year and "by 20" an amount. */
 const yearOrAmount = sequence(
@@ -73,33 +81,45 @@ const yearOrAmount = sequence(
   oneOf(integer(2020, 2099), sequence(notBefore(oneOf(colonClock, dottedClock)), integer(13, 24))),
 );
 
+/** "At 730" is a time. "At 250" and "at 500" are more often amounts. */
+const roundAmount = digits((text) => (/^[1-9](?!30)\d0$/.test(text) ? true : null));
+
 /** An odd minute, as in "at 1742", is more often a house number. */
 function isUsualTime({ hour, minute }: ClockTime, context: Context): boolean {
   if (minute % 5 === 0) return isHourAndNotQuantity(context);
   return isBesidePhrase(context) || isWholeLine(context) || (hour <= 12 && endsClause(context));
 }
 
-/** at 9, around four, by 5, at 7.30, at ten to five */
-const hourAfterPreposition = rule(
-  [
-    notAfterAmountVerb,
-    notAfter('look|looking|bake|roast|oven'),
-    notBefore(yearOrAmount),
-    AT,
-    oneOf(hour, looseClock, looseRelativeClock),
-  ],
-  (clock) =>
+const bareHour = oneOf(
+  rule([before(roundAmount), looseClock], (clock) => createClock(clock, isBesidePhrase)),
+  rule([oneOf(hour, looseClock, looseRelativeClock)], (clock) =>
     clock.hour === 0 && clock.minute === 0 ? null : createClock(clock, (context) => isUsualTime(clock, context)),
+  ),
+);
+
+/** at 9, around four, by 5, at 7.30, at ten to five. "At 9 call Sam" has a time, but "after 2 failed logins" has none. */
+const hourAfterPreposition = sequence(
+  notAfterAmountVerb,
+  notAfter('look|looking|bake|roast|oven'),
+  notBefore(yearOrAmount),
+  oneOf(
+    sequence(AT, bareHour),
+    rule([BY_OR_AROUND, bareHour], (expression) => addCondition(expression, isNotQuantity)),
+  ),
 );
 
 /** 9ish, 8 tonight, tomorrow morning 9, Friday 7.30, tomorrow six fifteen */
 const hourWithoutPreposition = oneOf(
   rule([oneOf(hour, colonClock), '[-]', 'ish|sharp'], (clock) => createClock(clock, isHourAndNotQuantity)),
   rule(
-    [lineStart, oneOf(hour, looseClock), before('tonight|this morning|this afternoon|this evening|tomorrow')],
+    [
+      lineStart,
+      oneOf(hour, looseClock, looseRelativeClock),
+      before('tonight|this morning|this afternoon|this evening|tomorrow'),
+    ],
     (clock) => createClock(clock),
   ),
-  rule([after('tonight|morning|afternoon|evening|night'), oneOf(hour, looseClock)], (clock) =>
+  rule([after('today|tomorrow|tmr|tmrw|tonight|morning|afternoon|evening|night'), oneOf(hour, looseClock)], (clock) =>
     createClock(clock, (context) => clock.hour <= 12 && isBesidePhrase(context) && context.endsLine),
   ),
   rule([notAfterAt, oneOf(dottedClock, spokenClock)], (clock) =>
@@ -108,6 +128,11 @@ const hourWithoutPreposition = oneOf(
       (context) => clock.minute % 5 === 0 && (isWholeLine(context) || (isAfterDay(context) && endsClause(context))),
     ),
   ),
+);
+
+/** set an alarm for 7 */
+const alarmHour = rule([after('alarm|reminder'), 'for', oneOf(hour, looseClock)], (clock) =>
+  createClock(clock, endsClause),
 );
 
 /** this time tomorrow */
@@ -126,6 +151,7 @@ export const time = oneOf<TimeExpression>(
   militaryTime,
   hourAfterPreposition,
   hourWithoutPreposition,
+  alarmHour,
   sameTime,
   timeRange,
   namedTime,

@@ -64,9 +64,9 @@ export const monthName = oneOf(
 );
 
 export const dayPart = lexicon<DayPart>({
-  'early morning|morning|morn': 'morning',
+  'early morning|mid-morning|mid morning|morning|morn': 'morning',
   'lunchtime|lunch time': 'midday',
-  'afternoon|arvo': 'afternoon',
+  'afternoon|mid-afternoon|mid afternoon|arvo': 'afternoon',
   'evening|eve': 'evening',
   'night|nite': 'night',
 });
@@ -79,13 +79,24 @@ export const notRescheduling = notAfter(
   CLAUSE_LENGTH,
 );
 
+/** Prepositions, conjunctions, pronouns, linking verbs and sentence adverbs: no number or date modifies these. */
 const FUNCTION_WORDS = createWordSet(
   'with|w|without|in|at|on|for|to|from|by|near|via|about|re|regarding|before|after|until|till|over|outside|inside|downtown|' +
-    'and|or|but|so|then|if|unless|because|when|while|instead|please|pls|i|we|@|&|(',
+    'and|or|but|so|then|if|unless|because|when|while|instead|please|pls|i|we|@|&|(|' +
+    'you|he|she|they|it|the|is|will|would|should|works|sounds|suits|here|there|around|as|since|though|too|again|only|already|' +
+    'anyway|maybe|probably|hopefully|apparently|unfortunately|actually|definitely|ok|okay|yeah|no|thanks|thx|lol|tbh|btw',
 );
 
 export const beforeNoun: Guard = (tokens, index) =>
   tokens[index]?.type === 'word' && !FUNCTION_WORDS.has(tokens[index].text);
+
+export const afterNoun: Guard = (tokens, index) => beforeNoun(tokens, index - 1);
+
+/** "How about Friday" proposes a day, whereas "ask about Friday" names a topic. */
+export const notProposing = notAfter('how|what');
+
+/** In "drop by at 5" the "by" belongs to the verb. */
+export const notAfterVisitVerb = notAfter('stop|drop|swing|pop|come');
 
 export const DETERMINERS = createWordSet("the|a|an|my|our|your|his|their|'s|some|good");
 

@@ -5,7 +5,7 @@ import { noSpace } from '@/domain/parser/guards';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { duration, offset } from './durations';
 import { calendarDate, monthOffset, weekdayNote, yearOffset } from './months';
-import { createNextWordTest, weekday, weekdayInitial } from './words';
+import { createNextWordTest, loneWeekdayInitial, weekday } from './words';
 
 const isBeforeObjectOfVerb = createNextWordTest('것|거|돈|수|때|준비|예정|금액|서류|방법|곳|날짜|시간|사람|생각|차례');
 
@@ -20,7 +20,7 @@ function isNotModifier(context: Context): boolean {
 }
 
 const relativeDay = lexicon<DateExpression>({
-  '오늘|금일|오늘 하루': createDayOffset(0),
+  '오늘|금일|금일 내|오늘 하루': createDayOffset(0),
   '내일|명일|익일': createDayOffset(1),
   낼: { ...createDayOffset(1), requires: isTomorrowAndNotVerb },
   '모레|내일 모레|낼 모레|내일 모래|낼 모래': createDayOffset(2),
@@ -31,7 +31,7 @@ const relativeDay = lexicon<DateExpression>({
 /** 목요일, 이번 목요일, 다가오는 금욜 */
 const namedWeekday = oneOf<DateExpression>(
   rule(
-    [optional(lexicon({ '이번|요번': 'this', '다음|담|다가오는|오는|돌아오는': 'next' })), weekday],
+    [optional(lexicon({ '이번|요번': 'this', '다음|담|다음 번|다가오는|오는|돌아오는': 'next' })), weekday],
     (modifier, day) => ({ type: 'weekday', weekday: day, modifier }),
   ),
   rule(['다다음|다담', weekday], (day) => ({
@@ -39,7 +39,7 @@ const namedWeekday = oneOf<DateExpression>(
     days: 7,
     from: { type: 'weekday', weekday: day, modifier: 'next' },
   })),
-  rule([weekdayInitial], (day) => ({
+  rule([loneWeekdayInitial], (day) => ({
     type: 'weekday',
     weekday: day,
     requires: (context) => day !== 0 && context.startsLine && context.nextKind === 'time',
@@ -48,7 +48,7 @@ const namedWeekday = oneOf<DateExpression>(
 
 const weekOffset = lexicon<number>({
   '이번 주|금주|요번 주|이번 한 주': 0,
-  '다음 주|담 주|차주|내주|오는 주|돌아오는 주': 1,
+  '다음 주|담 주|차주|내주|익주|오는 주|돌아오는 주': 1,
   '다다음 주|다담 주|차차주': 2,
   '다다다음 주': 3,
 });
@@ -57,10 +57,10 @@ const weekOffset = lexicon<number>({
 const weekAndWeekday = oneOf<DateExpression>(
   rule([weekOffset, '[의|에]', weekday], (week, day) => ({ type: 'week', weekOffset: week, weekday: day })),
   // In "다음 주 일 정리" 일 means "work".
-  rule([weekOffset, weekdayInitial], (week, day) =>
+  rule([weekOffset, loneWeekdayInitial], (week, day) =>
     day === 0 ? null : { type: 'week', weekOffset: week, weekday: day },
   ),
-  rule([weekOffset, '말|주말', weekday], (week, day) => ({ type: 'week', weekOffset: week, weekday: day })),
+  rule([weekOffset, '말|주말', weekday], (week, day) => ({ type: 'weekend', weekOffset: week, weekday: day })),
   rule([offset, weekday], ({ days }, day) =>
     days && days % 7 === 0 ? { type: 'week', weekOffset: days / 7, weekday: day } : null,
   ),
@@ -77,11 +77,11 @@ const weekend = oneOf<DateExpression>(
     ],
     (week) => ({ type: 'weekend', weekOffset: week }),
   ),
-  rule(['다가오는 주말|오는 주말|돌아오는 주말'], () => ({ type: 'weekend', weekOffset: 0 })),
+  rule(['다가오는 주말|오는 주말|돌아오는 주말|주말 동안'], () => ({ type: 'weekend', weekOffset: 0 })),
   rule(['주말'], () => ({ type: 'weekend', weekOffset: 0, requires: isNotModifier })),
 );
 
-const WITHIN = '안에|안으로|내로|내에|중으로|중에|중|까지';
+const WITHIN = '안에|안으로|내로|내에|이내|이내에|중으로|중에|중|까지';
 
 /** 다음 주, 다음 달, 월말, 이번 주까지. 이번 주 alone names no one day. */
 const namedPeriod = oneOf<DateExpression>(

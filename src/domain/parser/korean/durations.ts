@@ -1,7 +1,7 @@
 import { scaleDuration, sumDurations } from '@/domain/parser/builders';
 import type { Duration } from '@/domain/parser/expressions';
 import { notBefore } from '@/domain/parser/guards';
-import { decimal } from '@/domain/parser/numeric';
+import { decimal, integer } from '@/domain/parser/numeric';
 import { lexicon, list, literal, oneOf, optional, rule } from '@/domain/parser/pattern';
 import { nativeNumber, sinoNumber } from './numbers';
 
@@ -62,13 +62,14 @@ const amountAndUnit = oneOf<Duration>(
 export const duration = rule([list(amountAndUnit, '[하고]', 3)], sumDurations);
 
 const afterOrWithin = oneOf(
-  literal('후|뒤|이후|있다가|있다|이따|이따가|지나서|지나고|지나면|지난 후|지난 뒤|안에|안으로|이내|내에|내로'),
+  literal('후|뒤|이후|있다가|있다|이따|이따가|안에|안으로|이내|내에|내로'),
+  rule(['[이|가]', '지나|지나서|지나고|지나고 나서|지나면|지난 후|지난 뒤|지난 다음|경과 후'], () => true),
   // In "22일 내 생일" it means "my".
   rule(['내', notBefore('생일|방|차|집|거|꺼|것|친구|동생')], () => true),
 );
 
 /** 3일 후, 한 시간쯤 뒤, 3주 안에 */
-export const offset = rule(
-  ['[지금부터|지금으로부터|앞으로|한|대략]', duration, '[쯤|정도|만]', afterOrWithin],
-  (value) => value,
+export const offset = oneOf<Duration>(
+  rule(['[지금부터|지금으로부터|앞으로|한|대략]', duration, '[쯤|정도|만]', afterOrWithin], (value) => value),
+  rule(['영업일 기준|영업일 기준으로', integer(1, 99), '일', afterOrWithin], (businessDays) => ({ businessDays })),
 );

@@ -1,16 +1,17 @@
 // Phrases that contain a date word but stay in the title, whole.
 import { EXCLUDED, type Meaning } from '@/domain/parser/expressions';
-import { integer } from '@/domain/parser/numeric';
+import { integer, numericDate } from '@/domain/parser/numeric';
 import { list, literal, oneOf, optional, rule, type Pattern } from '@/domain/parser/pattern';
 import { duration } from './durations';
-import { calendarDate, dayInMonth } from './months';
+import { date } from './dates';
+import { calendarDate, dayInMonth, weekOfMonth } from './months';
 import { EVERY_MONTH, everyPeriod, weekdayList } from './repeats';
 import { weekday } from './words';
 
 const exclude = (): Meaning => EXCLUDED;
 
 const name = literal(
-  '오늘날|매일 경제|매일 유업|매일 신문|내일 배움 카드|내일로 티켓|내일로 패스|내일로 여행|내일로 예매',
+  '오늘날|매일 경제|매일 유업|매일 신문|내일 배움 카드|내일로 티켓|내일로 패스|내일로 여행|내일로 예매|아침 저녁|아침 점심 저녁|밤낮|13일의 금요일|불타는 금요일',
 );
 
 const pastDate = oneOf(
@@ -24,6 +25,15 @@ const pastDate = oneOf(
     exclude,
   ),
   rule([duration, '전'], exclude),
+);
+
+/** 내일 말고 모레 */
+const rejectedDate = rule([date, '말고|빼고|제외|제외하고|아니고|이 아니라|가 아니라'], exclude);
+
+/** 3/4 박자, 2시 방향, 9시 뉴스 */
+const numberInName = oneOf(
+  rule([numericDate, '박자|확률|지분|조각|토막|가격|남은'], exclude),
+  rule([integer(1, 12), '시 방향|시 뉴스'], exclude),
 );
 
 /** 2박 3일, 3일 동안 */
@@ -46,7 +56,9 @@ const unsupportedRepeat = oneOf(
 export const exclusion: Pattern<Meaning> = oneOf(
   rule([name], exclude),
   pastDate,
+  rejectedDate,
+  numberInName,
+  rule([weekOfMonth], exclude),
   lengthOfTime,
-
   unsupportedRepeat,
 );

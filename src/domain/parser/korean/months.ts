@@ -2,18 +2,18 @@
 import { createDayInMonth, createMonth } from '@/domain/parser/builders';
 import { createWordSet, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { LAST, type DateExpression, type DayInMonth, type MonthExpression } from '@/domain/parser/expressions';
-import { noSpace } from '@/domain/parser/guards';
-import { fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
+import { before, lineEnd, noSpace, notBefore } from '@/domain/parser/guards';
+import { colonClock, digitHour, fullYear, integer, numericDate, shortYear } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { nativeNumber, sinoNumber } from './numbers';
-import { createNextWordTest, weekday, weekdayInitial } from './words';
+import { createNextWordTest, dayPart, weekday, weekdayInitial } from './words';
 
 const isBeforeCountedNoun = createNextWordTest(
-  '동안|연속|만에|째|챌린지|무료|체험|이용권|권|패스|단식|금식|코스|과정|완성|프로그램|플랜|기념|근무|이상|이하|남|걸|간격|정도|분량|내내|일정으로|클래스|권장|섭취',
+  '동안|연속|만에|째|챌린지|무료|체험|이용권|권|패스|단식|금식|코스|과정|완성|프로그램|플랜|기념|근무|이상|이하|미만|초과|격리|습관|소요|연장|지연|남|걸|간격|정도|분량|내내|일정으로|클래스|권장|섭취',
 );
 
-const COUNT_WORDS = createWordSet('한|두|세|한번|두번|세번|차|치');
-const QUANTIFIERS = createWordSet('주|총|약|최소|최대|제|생후');
+const COUNT_WORDS = createWordSet('한|두|세|한번|두번|세번|차|치|안|된|넘은|넘게|지난');
+const QUANTIFIERS = createWordSet('주|총|약|최소|최대|제|생후|기간|기간은|기간이|평균');
 
 export const yearOffset = lexicon({ '올해|금년|올|이번 해': 0, '내년|다음 해|명년': 1, 내후년: 2 });
 
@@ -41,7 +41,7 @@ export const monthOffset = lexicon({
 });
 
 const month = oneOf<MonthExpression>(
-  rule([optional(year), monthNumber], (inYear, value) => createMonth(value, inYear)),
+  rule([optional(sequence(year, '[의]')), monthNumber], (inYear, value) => createMonth(value, inYear)),
   rule([monthOffset], (value) => ({ monthOffset: value })),
 );
 
@@ -51,6 +51,9 @@ const ordinal = oneOf(
   lexicon({ '첫|첫째|첫 번째': 1, 둘째: 2, 셋째: 3, 넷째: 4, 다섯째: 5, 마지막: LAST }),
   sequence(oneOf(nativeNumber, integer(1, 5)), '번째|째|주차'),
 );
+
+/** 3월 둘째 주, which names no one day */
+export const weekOfMonth = rule([month, '[의]', ordinal, '주'], () => true);
 
 /** 22일, 말일, 둘째 목요일, 마지막 주 금요일 */
 export const dayInMonth = oneOf<DayInMonth>(
@@ -62,10 +65,13 @@ export const dayInMonth = oneOf<DayInMonth>(
 /** 12월 24일, 내년 3월 2일, 다음 달 말, 5월 둘째 목요일 */
 const monthAndDay = oneOf(
   rule(['[오는|다가오는|돌아오는]', month, '[의]', dayInMonth], (inMonth, day) => createDayInMonth(day, inMonth)),
-  rule([monthNumber, integer(1, 31)], (value, day): DateExpression =>
+  rule([monthNumber, dayNumber, '[,]', fullYear, '년'], (value, day, inYear) =>
+    createDayInMonth(day, { month: value, year: inYear }),
+  ),
+  rule([optional(year), monthNumber, integer(1, 31)], (inYear, value, day): DateExpression =>
     createDayInMonth(
       day,
-      { month: value },
+      createMonth(value, inYear),
       (context) => isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine,
     ),
   ),
@@ -124,7 +130,12 @@ const holiday = rule(
     ),
 );
 
-export const weekdayNote = oneOf(weekday, sequence('(', oneOf(weekday, weekdayInitial), ')'));
+export const weekdayNote = oneOf(
+  sequence('[,]', weekday),
+  sequence('(', oneOf(weekday, weekdayInitial), ')'),
+  sequence(notBefore('일'), weekdayInitial, lineEnd),
+  sequence(weekdayInitial, before(oneOf<unknown>(dayPart, colonClock, sequence(digitHour, '시')))),
+);
 
 const dateInDigits = sequence(numericDate, '[일|.]');
 

@@ -5,7 +5,7 @@ import { notBefore } from '@/domain/parser/guards';
 import { lexicon, list, oneOf, rule, sequence } from '@/domain/parser/pattern';
 import { duration } from './durations';
 import { dayInMonth } from './months';
-import { dayPart, weekday, weekdayInitial } from './words';
+import { dayPart, loneWeekdayInitial, weekday, weekdayInitial } from './words';
 
 export const EVERY_MONTH = '매달|매월|달마다|다달이|매 달|매 월|한 달에 한 번';
 const ONCE = '한 번|한 번씩|1번|1번씩|1회|1회씩';
@@ -22,8 +22,9 @@ const namedGroup = oneOf<number[]>(
 );
 
 /** 월수금, 화, 목요일. Alone, 일 means "work". */
-const initials = rule([list(weekdayInitial, LIST_SEPARATORS, 7), '[요일]'], (days) =>
-  days.join() === '0' ? null : days,
+const initials = oneOf<number[]>(
+  rule([list(weekdayInitial, LIST_SEPARATORS, 7), '[요일]'], (days) => (days.length > 1 ? days : null)),
+  rule([loneWeekdayInitial], (day) => (day === 0 ? null : [day])),
 );
 
 /** 월요일과 수요일, 월~금, 월수금 */
@@ -60,19 +61,19 @@ const periodic = oneOf(
 
 /** 화요일마다, 평일마다, 평일 매일, 월수금 7시 */
 const onWeekdays = oneOf<RepeatExpression>(
-  rule(['[매]', weekdayList, '마다|날마다|매일|에는 매일|매주'], repeatOnWeekdays),
-  rule(['매', namedGroup], repeatOnWeekdays),
+  rule(['[매]', weekdayList, '마다|날마다|매일|에 매일|에는 매일|엔 매일|매주'], repeatOnWeekdays),
+  rule(['매|모든|각', namedGroup], repeatOnWeekdays),
   rule([weekdayList, dayPart, '마다'], (days, part) => ({ ...repeatOnWeekdays(days), dayPart: part })),
   rule([notBefore('금일|월일|일일|금월'), oneOf(initials, lexicon({ '평일|월~금|월-금': WEEKDAYS }))], (days) =>
     days.length > 1 ? { ...repeatOnWeekdays(days), requires: isBeforeTime } : null,
   ),
 );
 
-/** 아침마다 */
-const dailyAtDayPart = rule(['[매일]', dayPart, '마다'], (part): RepeatExpression => ({
-  repeat: { kind: 'daily' },
-  dayPart: part,
-}));
+/** 아침마다, 매 아침 */
+const dailyAtDayPart = rule(
+  [oneOf(sequence('[매일]', dayPart, '마다'), sequence('매', dayPart))],
+  (part): RepeatExpression => ({ repeat: { kind: 'daily' }, dayPart: part }),
+);
 
 /** 매달 25일, 매월 말일, 매달 마지막 금요일, 월말마다 */
 const monthly = oneOf(

@@ -1,7 +1,7 @@
 import { createClock, createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
 import { isAfterDay, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
 import { MINUTES_PER_DAY, type ClockTime, type DayPart, type TimeExpression } from '@/domain/parser/expressions';
-import { before, noSpace } from '@/domain/parser/guards';
+import { before, noSpace, notBefore } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, twoDigitMinute } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { offset } from './durations';
@@ -13,6 +13,9 @@ const isBeforeMealWord = createNextWordTest(
 );
 
 const isBeforeCompoundNoun = createNextWordTest('배송|반차');
+
+/** 자정 is also "self-cleansing". */
+const isBeforeSelfCleansingNoun = createNextWordTest('작용|능력|노력|기능');
 
 const hourNumber = oneOf<ClockTime>(
   digitHour,
@@ -29,7 +32,7 @@ const minutesBefore = rule([minuteCount, '전'], (count) => -count);
 const minute = oneOf<number>(
   // "3시 10분 전에" is ten to three, whereas "3시 30분 전에" is before 3:30.
   rule([minutesBefore], (value) => (value > -30 ? value : null)),
-  minuteCount,
+  rule([minuteCount, optional(sequence(integer(0, 59), '초'))], (value) => value),
   minutesBefore,
   lexicon({ 반: 30, 정각: 0 }),
   sequence(noSpace, twoDigitMinute),
@@ -41,7 +44,7 @@ const spokenClock = rule([hourNumber, '시', optional(minute)], (clock, value = 
   minute: value,
 }));
 
-const anyClock = oneOf(spokenClock, colonClock);
+const anyClock = oneOf(spokenClock, colonClock, sequence(colonClock, noSpace, '분'));
 
 /** "24시 마트" is open all day. */
 function isTimeAndNotOpeningHours(context: Context): boolean {
@@ -50,6 +53,11 @@ function isTimeAndNotOpeningHours(context: Context): boolean {
 
 const clockTime = rule(['[이따|이따가|정각]', optional(dayPart), anyClock], (part, clock): TimeExpression =>
   createClock(clock, clock.hour === 24 && !part ? isTimeAndNotOpeningHours : undefined, part),
+);
+
+/** 한시 is also "temporary": "한시 지원금". */
+const oneOClock = rule(['한시'], () =>
+  createClock({ hour: 1, minute: 0 }, (context) => isMarkedOrBesidePhrase(context) || context.endsLine),
 );
 
 const meridiem = lexicon({ am: 'am', pm: 'pm' });
@@ -89,18 +97,21 @@ function isDayPartAndNotNoun(part: DayPart, context: Context): boolean {
   return context.endsLine && (part === 'afternoon' || part === 'dawn');
 }
 
-const dayPartAlone = rule(['[이따|이따가]', dayPart], (part): TimeExpression => ({
+/** In "오후 4시짜리 표" 오후 belongs to an hour that is not read. */
+const notBeforeHour = notBefore(sequence(digitHour, '시', notBefore('간')));
+
+const dayPartAlone = rule(['[이따|이따가]', dayPart, notBeforeHour], (part): TimeExpression => ({
   type: 'dayPart',
   dayPart: part,
   requires: (context) => isDayPartAndNotNoun(part, context),
 }));
 
 const namedTime = lexicon<TimeExpression>({
-  '정오|낮 정오': {
+  '정오|낮 정오|정오 12시': {
     ...NOON,
     requires: (context) => isMarkedOrBesidePhrase(context) || context.startsLine || context.endsLine,
   },
-  '자정|밤 자정': { ...MIDNIGHT, requires: ({ nextWord }) => !nextWord.startsWith('작용') },
+  '자정|밤 자정': { ...MIDNIGHT, requires: (context) => context.hasMarker || !isBeforeSelfCleansingNoun(context) },
 });
 
 /** 내일 이 시간 */
@@ -111,6 +122,7 @@ const sameTime = rule(
 
 export const time = oneOf<TimeExpression>(
   colonTime,
+  oneOClock,
   clockTime,
   clockWithMeridiem,
   clockAfterMeridiem,

@@ -1,10 +1,16 @@
 import type { Context } from '@/domain/parser/context';
 import type { DayPart } from '@/domain/parser/expressions';
-import { noSpace } from '@/domain/parser/guards';
-import { lexicon, sequence } from '@/domain/parser/pattern';
+import { noSpace, notBefore } from '@/domain/parser/guards';
+import { lexicon, literal, sequence } from '@/domain/parser/pattern';
 
 /** Each of these is also an ordinary word or the start of one. */
 export const weekdayInitial = lexicon<number>({ 일: 0, 월: 1, 화: 2, 수: 3, 목: 4, 금: 5, 토: 6 });
+
+/** An initial alone. With a syllable that looks like a particle it is another word: 화분, 수도, 토의. */
+export const loneWeekdayInitial = sequence(
+  weekdayInitial,
+  notBefore(sequence(noSpace, literal('은|도|만|로|의|이|가|과|자|치|분|용|인|중|경|내|요|야|임'))),
+);
 
 export const weekday = sequence(weekdayInitial, noSpace, '요일|욜|요날');
 

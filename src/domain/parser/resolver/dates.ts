@@ -96,7 +96,7 @@ function evaluateDate(expression: DateExpression, today: LocalDate, weekStart: n
     case 'week':
       return resolveDayInWeek(expression.weekOffset, expression.weekday ?? weekStart, today, weekStart);
     case 'weekend':
-      return resolveLateWeekday(expression.weekOffset, SATURDAY, today);
+      return resolveLateWeekday(expression.weekOffset, expression.weekday ?? SATURDAY, today);
     case 'endOfWeek':
       return resolveLateWeekday(expression.weekOffset, FRIDAY, today);
     case 'dayInMonth':

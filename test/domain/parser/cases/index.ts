@@ -1,8 +1,10 @@
 import { ENGLISH_DATES } from './english-dates';
 import { ENGLISH_REPEATS } from './english-repeats';
+import { ENGLISH_SENTENCES } from './english-sentences';
 import { ENGLISH_TIMES } from './english-times';
 import { KOREAN_DATES } from './korean-dates';
 import { KOREAN_REPEATS } from './korean-repeats';
+import { KOREAN_SENTENCES } from './korean-sentences';
 import { KOREAN_TIMES } from './korean-times';
 import type { CaseTables, ParserCase } from './parser-case';
 import { RESOLUTION } from './resolution';
@@ -15,9 +17,11 @@ export const CASE_GROUPS: Record<string, CaseTables> = {
   'English dates': ENGLISH_DATES,
   'English times': ENGLISH_TIMES,
   'English repeats': ENGLISH_REPEATS,
+  'English sentences': ENGLISH_SENTENCES,
   'Korean dates': KOREAN_DATES,
   'Korean times': KOREAN_TIMES,
   'Korean repeats': KOREAN_REPEATS,
+  'Korean sentences': KOREAN_SENTENCES,
   resolution: RESOLUTION,
   'whole lines': WHOLE_LINES,
   'lines that stay as typed': UNPARSED_LINES,
