@@ -16,12 +16,12 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
-function padNumber(value: number, length: number): string {
-  return String(value).padStart(length, '0');
+function padToTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 export function createDate(year: number, month: number, day: number): LocalDate {
-  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
+  return `${String(year).padStart(4, '0')}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
 }
 
 export function getDateParts(date: LocalDate): DateParts {
@@ -38,8 +38,8 @@ export function isValidDate(year: number, month: number, day: number): boolean {
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toEpochDay(date: LocalDate): number {
-  const { year, month, day } = getDateParts(date);
-  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+  // ECMAScript reads a date with no time as UTC.
+  return Date.parse(date) / MS_PER_DAY;
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
@@ -48,7 +48,7 @@ export function fromEpochDay(epochDay: number): LocalDate {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return fromEpochDay(toEpochDay(date) + dayCount);
+  return dayCount === 0 ? date : fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
@@ -66,7 +66,7 @@ export function addMonths(date: LocalDate, monthCount: number, dayOfMonth = getD
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date: LocalDate): number {
-  return new Date(toEpochDay(date) * MS_PER_DAY).getUTCDay();
+  return new Date(date).getUTCDay();
 }
 
 export function getWeekdayOnOrAfter(date: LocalDate, weekday: number): LocalDate {
@@ -82,7 +82,7 @@ export function getLastWeekdayOfMonth(date: LocalDate, weekday: number): LocalDa
 }
 
 export function createTime(hour: number, minute: number): LocalTime {
-  return `${padNumber(hour, 2)}:${padNumber(minute, 2)}`;
+  return `${padToTwoDigits(hour)}:${padToTwoDigits(minute)}`;
 }
 
 export function getTimeParts(time: LocalTime): { hour: number; minute: number } {

@@ -78,9 +78,10 @@ export function parseLine(text: string, options: ParseOptions): ParseResult {
   const { now, language, weekStart, dismissedRanges } = options;
   const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
 
-  const tokens = tokenize(text);
-  const tags = tokens.filter((token) => token.type === 'tag' && !isDismissed(token));
-  const phrases = filterByContext(tokens, scanPhrases(MATCHERS[language], tokens));
+  const { tokens, tags: allTags } = tokenize(text);
+  const tags = dismissedRanges ? allTags.filter((tag) => !isDismissed(tag)) : allTags;
+  const candidates = scanPhrases(MATCHERS[language], tokens);
+  const phrases = candidates.length > 0 ? filterByContext(tokens, candidates) : candidates;
   if (phrases.length === 0 && tags.length === 0) return createUnparsedResult(buildTitle(text, []));
 
   const today = createDate(now.getFullYear(), now.getMonth() + 1, now.getDate());
@@ -88,7 +89,8 @@ export function parseLine(text: string, options: ParseOptions): ParseResult {
 
   // Dismissals apply after recognition, so a dismissed phrase neither splits nor changes how its neighbours are read.
   const selection = selectPhrases(tokens, phrases, isDismissed);
-  const hasDismissedTime = phrases.some((phrase) => phrase.kind === 'time' && isDismissed(phrase));
+  const hasDismissedTime =
+    dismissedRanges !== undefined && phrases.some((phrase) => phrase.kind === 'time' && isDismissed(phrase));
   const spans = getSpans(phrases, selection, tags);
 
   const parts: ScheduleParts = {

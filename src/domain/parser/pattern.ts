@@ -1,20 +1,22 @@
 // The combinators that the rules are written in. They only describe a grammar: matching/ runs it.
-import { addDigitReader, addWords } from './matching/dictionary';
+import { addDigitReader, addWords, createWordList } from './matching/dictionary';
 import {
-  createActionNode,
+  createBuildNode,
   createChoiceNode,
+  createGuardNode,
   createSequenceNode,
+  createTerminalNode,
+  type Build,
   type GrammarNode,
   type Guard,
 } from './matching/grammar-node';
 
 export type { Guard };
 
-export interface Pattern<Value> {
-  node: GrammarNode;
+export type Pattern<Value> = GrammarNode & {
   /** Never set: it only carries the type of a match's value. */
   valueType?: [Value];
-}
+};
 
 /** A string lists alternatives, as in `'in|within'`. In square brackets it is optional: `'[on|by]'`. */
 type Part = string | Guard | Pattern<unknown>;
@@ -29,18 +31,19 @@ type Values<Parts> = Parts extends readonly [infer First, ...infer Rest]
 type OnlyValue<Parts> = Values<Parts> extends [infer Value] ? Value : never;
 
 const NOTHING = createSequenceNode([]);
-const UNDEFINED_VALUE = createActionNode({ type: 'build', valueCount: 0, build: () => undefined });
+const UNDEFINED_VALUE = createBuildNode(() => undefined, 0);
 
-const nodesByText = new Map<string, GrammarNode>();
+/** Rules that have the same string or guard share its node. */
+const nodesByPart = new Map<string | Guard, GrammarNode>();
 
 /**
  * Matches a key of `table` and gives its value. A key lists lower-case alternatives: `{ 'tue|tues': 2 }`.
  * The line may have a space only where the key has one.
  */
 export function lexicon<const Value>(table: Record<string, Value>): Pattern<Value> {
-  const node = createActionNode({ type: 'terminal', hasValue: true });
-  for (const alternatives in table) addWords(alternatives, node, table[alternatives]);
-  return { node };
+  const words = createWordList(true);
+  for (const alternatives in table) addWords(words, alternatives, table[alternatives]);
+  return words.node;
 }
 
 export function literal(alternatives: string): Pattern<true> {
@@ -49,32 +52,34 @@ export function literal(alternatives: string): Pattern<true> {
 
 /** Matches a run of up to 4 digits, for which `read` returns a value or null. */
 export function digits<Value>(read: (text: string) => Value | null): Pattern<Value> {
-  const node = createActionNode({ type: 'terminal', hasValue: true });
+  const node = createTerminalNode(true);
   addDigitReader(node, read);
-  return { node };
+  return node;
 }
 
 /** Of two matches of one length, that of the earlier option wins. */
 export function oneOf<Value>(...options: Pattern<Value>[]): Pattern<Value> {
-  return { node: createChoiceNode(options.map(({ node }) => node)) };
+  return createChoiceNode(options);
 }
 
 export function optional<Value>(pattern: Pattern<Value>): Pattern<Value | undefined> {
-  return { node: createChoiceNode([pattern.node, UNDEFINED_VALUE]) };
+  return createChoiceNode([pattern, UNDEFINED_VALUE]);
 }
 
 function createTextNode(text: string): GrammarNode {
   if (text.startsWith('[')) return createChoiceNode([getPartNode(text.slice(1, -1)), NOTHING]);
-  const node = createActionNode({ type: 'terminal', hasValue: false });
-  addWords(text, node, true);
-  return node;
+  const words = createWordList(false);
+  addWords(words, text, true);
+  return words.node;
 }
 
 function getPartNode(part: Part): GrammarNode {
-  if (typeof part === 'function') return createActionNode({ type: 'guard', test: part });
-  if (typeof part !== 'string') return part.node;
-  const node = nodesByText.get(part) ?? createTextNode(part);
-  nodesByText.set(part, node);
+  if (typeof part === 'object') return part;
+  let node = nodesByPart.get(part);
+  if (!node) {
+    node = typeof part === 'string' ? createTextNode(part) : createGuardNode(part);
+    nodesByPart.set(part, node);
+  }
   return node;
 }
 
@@ -83,19 +88,20 @@ export function rule<const Parts extends readonly Part[], const Value>(
   parts: Parts,
   build: (...values: Values<Parts>) => Value | null,
 ): Pattern<Value> {
+  const nodes = parts.map(getPartNode);
   const valueCount = parts.filter((part) => typeof part === 'object').length;
-  const buildNode = createActionNode({ type: 'build', valueCount, build: build as (...values: unknown[]) => unknown });
-  return { node: createSequenceNode(parts.map(getPartNode).concat(buildNode)) };
+  nodes.push(createBuildNode(build as Build, valueCount));
+  return createSequenceNode(nodes);
 }
 
 /** Matches `parts` in order and gives the value of the one part that is a pattern. */
 export function sequence<const Parts extends readonly Part[]>(...parts: Parts): Pattern<OnlyValue<Parts>> {
-  return { node: createSequenceNode(parts.map(getPartNode)) };
+  return createSequenceNode(parts.map(getPartNode));
 }
 
 /** Matches 1 to `maxLength` items. The limit keeps parsing linear. */
 export function list<Value>(item: Pattern<Value>, separator: string, maxLength: number): Pattern<Value[]> {
   const rest: Pattern<Value[] | undefined> =
-    maxLength > 1 ? optional(sequence(separator, list(item, separator, maxLength - 1))) : { node: UNDEFINED_VALUE };
+    maxLength > 1 ? optional(sequence(separator, list(item, separator, maxLength - 1))) : UNDEFINED_VALUE;
   return rule([item, rest], (value, values): Value[] => (values ? [value, ...values] : [value]));
 }

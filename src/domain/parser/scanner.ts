@@ -1,6 +1,5 @@
 // Finds the longest phrase at each word, from left to right.
 import type { Meaning, Phrase } from './expressions';
-import { findTerms } from './matching/dictionary';
 import type { Match, Matcher } from './matching/matcher';
 import type { Token } from './tokenizer';
 
@@ -23,21 +22,21 @@ function continuesWord(edge: Token, neighbour: Token, beyond: Token | undefined)
   return neighbour.text !== ':' && INFIX_SYMBOLS.has(neighbour.text);
 }
 
-function startsWord(tokens: readonly Token[], index: number): boolean {
-  const token = tokens[index];
-  const previous = token?.hasSpaceBefore ? undefined : tokens[index - 1];
-  if (!token || !previous) return true;
+/** Returns whether `token`, which is `tokens[index]` and has no space before it, starts a word all the same. */
+function startsAttachedWord(tokens: readonly Token[], index: number, token: Token): boolean {
+  const previous = tokens[index - 1];
+  if (!previous) return true;
   // Korean is often typed with no space before a number: "치과3시".
-  if (token.type === 'number' && previous.type === 'syllable') return true;
+  if (previous.type === 'syllable') return token.type === 'number';
   return !continuesWord(token, previous, previous.hasSpaceBefore ? undefined : tokens[index - 2]);
 }
 
 function endsWord(tokens: readonly Token[], endIndex: number): boolean {
-  const last = tokens[endIndex - 1];
   const next = tokens[endIndex];
-  if (!last || !next || next.hasSpaceBefore) return true;
+  if (!next || next.hasSpaceBefore) return true;
+  const last = tokens[endIndex - 1];
   const beyond = tokens[endIndex + 1];
-  return !continuesWord(last, next, beyond?.hasSpaceBefore ? undefined : beyond);
+  return !last || !continuesWord(last, next, beyond?.hasSpaceBefore ? undefined : beyond);
 }
 
 /** A date that needs support from its context ("일", "2.5") is more likely the rest of an ordinary word. */
@@ -64,11 +63,20 @@ function createPhrase(tokens: readonly Token[], firstIndex: number, { value, end
   return { kind, expression, hasMarker, isEndDate, firstIndex, endIndex, start, end, resolvedDate: null } as Phrase;
 }
 
-/** Appends the phrases from `start` to the end of a word, if there are any. Returns the index at which to go on. */
-function readPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[], start: number, phrases: Phrase[]): number {
+/**
+ * Appends the phrases from `start` to the end of a word, if there are any. `longestMatch` starts at `start`.
+ * Returns the index at which to go on.
+ */
+function readPhrases(
+  matcher: Matcher<Meaning>,
+  tokens: readonly Token[],
+  start: number,
+  longestMatch: Match<Meaning>,
+  phrases: Phrase[],
+): number {
   const phraseCount = phrases.length;
   let index = start;
-  let match = matcher(tokens, index);
+  let match: Match<Meaning> | undefined = longestMatch;
   while (match) {
     if (endsWord(tokens, match.end)) {
       phrases.push(createPhrase(tokens, index, match));
@@ -89,10 +97,10 @@ function readPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[], start:
 export function scanPhrases(matcher: Matcher<Meaning>, tokens: readonly Token[]): Phrase[] {
   const phrases: Phrase[] = [];
   let index = 0;
-  while (index < tokens.length)
-    index =
-      findTerms(tokens, index).length > 0 && startsWord(tokens, index)
-        ? readPhrases(matcher, tokens, index, phrases)
-        : index + 1;
+  for (let token = tokens[0]; token; token = tokens[index]) {
+    const startsWord = token.hasSpaceBefore || startsAttachedWord(tokens, index, token);
+    const match = startsWord && matcher(tokens, index);
+    index = match ? readPhrases(matcher, tokens, index, match, phrases) : index + 1;
+  }
   return phrases;
 }

@@ -1,51 +1,42 @@
-// Follows all rules at once, as a lazily built DFA: a state holds every partly matched rule,
-// and a transition is computed the first time that it is taken. After that it is a map lookup.
+// Follows all rules at once, as a DFA over tokens that is built on demand. A state holds every partly matched rule.
+// A transition is computed the first time that it is taken, and after that it is one map lookup.
+import type { Derivation } from './derivation';
 import type { Term } from './dictionary';
-import type { Action, GrammarNode, NodeList } from './grammar-node';
+import type { GrammarNode, NodeList } from './grammar-node';
 
-/** One way through the grammar. */
+/** The nodes whose match can begin with a given token. Computing a transition skips all other nodes. */
+type Starters = ReadonlySet<GrammarNode>;
+
+/** What is still to be matched: `nodes` from `index` on, and then the rest of the enclosing sequence. */
+type Remainder = { nodes: readonly GrammarNode[]; index: number; outer: Remainder } | null;
+
+/** One partial way through the grammar. */
 interface Thread {
-  /** The nodes that are still to be matched. */
-  remainder: NodeList;
-  /** The action nodes that were passed, last first. */
+  remainder: Remainder;
+  /** The terminal, guard and build nodes that were passed, last first. */
   trail: NodeList;
-  /** The index of the option taken at each choice, one character each. The lowest rank takes precedence. */
-  rank: string;
-}
-
-/** An action of a derivation, in a linked list. `termIndex` counts the terms before it. */
-interface Instruction {
-  action: Action;
-  node: GrammarNode;
-  termIndex: number;
-  next: Instruction | null;
-}
-
-/** A complete way through the grammar, which its guards and `build` functions may still reject. */
-export interface Derivation {
-  instructions: Instruction | null;
-  rank: string;
-  /** The derivation of the same state that is next in rank. */
-  next: Derivation | null;
 }
 
 export interface State {
+  /** In order of precedence. */
   threads: Thread[];
-  termCount: number;
-  /** Undefined until `getFirstDerivation` computes it. */
-  firstDerivation: Derivation | null | undefined;
+  /** The state one token earlier. States form a tree, whose root is the start state. */
+  previous: State | null;
+  /** Null where no rule continues. */
   transitions: Map<Starters, State | null>;
+  /** Undefined until `findFirstDerivation` sets it. */
+  firstDerivation: Derivation | null | undefined;
 }
-
-/** The nodes whose match can begin with a given term. Terms such as "monday" and "friday" share one set. */
-type Starters = ReadonlySet<GrammarNode>;
 
 const terminalIds = new Map<GrammarNode, number>();
 const startersByTerminalIds = new Map<string, Starters>();
 
-function findStarters(term: Term): Starters {
+/** Tokens that the same terminals accept, such as "oct" and "nov", share one set and so share their states. */
+function findStarters(term: Term, hasSpaceBefore: boolean): Starters {
   const terminals = [...term.values.keys()];
-  for (const terminal of terminals) terminalIds.set(terminal, terminalIds.get(terminal) ?? terminalIds.size);
+  if (term.partTerminal) terminals.push(term.partTerminal);
+  if (term.attachedPartTerminal && !hasSpaceBefore) terminals.push(term.attachedPartTerminal);
+  terminals.forEach((terminal) => terminalIds.set(terminal, terminalIds.get(terminal) ?? terminalIds.size));
   const key = terminals.map((terminal) => terminalIds.get(terminal)).join();
 
   let starters = startersByTerminalIds.get(key);
@@ -61,84 +52,68 @@ function findStarters(term: Term): Starters {
   return starters;
 }
 
-/** Adds to `threads` each way in which `remainder` consumes one term, or reaches its end if `starters` is null. */
-function advance(
-  remainder: NodeList,
-  trail: NodeList,
-  rank: string,
-  starters: Starters | null,
-  threads: Thread[],
-): void {
-  if (!remainder) {
-    if (!starters) threads.push({ remainder, trail, rank });
-    return;
-  }
-  const { node, next } = remainder;
-  if (!node.canBeEmpty && !starters?.has(node)) return;
+/**
+ * Returns each way in which `threads` consume one token that has `starters`, in order of precedence.
+ * With null for `starters`, returns each way in which they reach the end of the grammar without a token.
+ */
+function advanceThreads(threads: readonly Thread[], starters: Starters | null): Thread[] {
+  const advancedThreads: Thread[] = [];
 
-  if (node.type === 'choice') {
-    node.children.forEach((option, index) => {
-      if (!option.canBeEmpty && !starters?.has(option)) return;
-      advance({ node: option, next }, trail, rank + String.fromCharCode(index), starters, threads);
-    });
-  } else if (node.type === 'sequence') {
-    advance(
-      node.children.reduceRight<NodeList>((rest, child) => ({ node: child, next: rest }), next),
-      trail,
-      rank,
-      starters,
-      threads,
-    );
-  } else if (node.canBeEmpty) {
-    advance(next, { node, next: trail }, rank, starters, threads);
-  } else {
-    threads.push({ remainder: next, trail: { node, next: trail }, rank });
+  function visitNext(remainder: Remainder, trail: NodeList): void {
+    if (!remainder) {
+      if (!starters) advancedThreads.push({ remainder, trail });
+      return;
+    }
+    const { nodes, index, outer } = remainder;
+    const node = nodes[index];
+    if (!node) visitNext(outer, trail);
+    else if (node.canBeEmpty || starters?.has(node)) visitNode(node, { nodes, index: index + 1, outer }, trail);
   }
+
+  function visitNode(node: GrammarNode, remainder: Remainder, trail: NodeList): void {
+    if (node.type === 'choice') {
+      node.children.forEach((option) => {
+        if (option.canBeEmpty || starters?.has(option)) visitNode(option, remainder, trail);
+      });
+    } else if (node.type === 'sequence') {
+      visitNext({ nodes: node.children, index: 0, outer: remainder }, trail);
+    } else if (node.type === 'terminal') {
+      advancedThreads.push({ remainder, trail: { node, next: trail } });
+    } else {
+      visitNext(remainder, { node, next: trail });
+    }
+  }
+
+  threads.forEach(({ remainder, trail }) => visitNext(remainder, trail));
+  return advancedThreads;
 }
 
-function advanceThreads(state: State, starters: Starters | null): Thread[] {
-  const threads: Thread[] = [];
-  for (const { remainder, trail, rank } of state.threads) advance(remainder, trail, rank, starters, threads);
-  return threads;
-}
-
-function createState(threads: Thread[], termCount: number): State {
-  return { threads, termCount, firstDerivation: undefined, transitions: new Map() };
+function createState(threads: Thread[], previous: State | null): State {
+  return { threads, previous, transitions: new Map(), firstDerivation: undefined };
 }
 
 export function createStartState(grammar: GrammarNode): State {
-  return createState([{ remainder: { node: grammar, next: null }, trail: null, rank: '' }], 0);
+  return createState([{ remainder: { nodes: [grammar], index: 0, outer: null }, trail: null }], null);
 }
 
-/** Returns null if no rule continues with `term`. */
-export function getNextState(state: State, term: Term): State | null {
-  const starters = (term.starters ??= findStarters(term));
+/** Returns null if no rule continues with a token of `term`. */
+export function getNextState(state: State, term: Term, hasSpaceBefore: boolean): State | null {
+  const starters = hasSpaceBefore
+    ? (term.spacedStarters ??= findStarters(term, true))
+    : (term.attachedStarters ??= findStarters(term, false));
   let nextState = state.transitions.get(starters);
   if (nextState === undefined) {
-    const threads = advanceThreads(state, starters);
-    nextState = threads.length > 0 ? createState(threads, state.termCount + 1) : null;
+    const threads = advanceThreads(state.threads, starters);
+    nextState = threads.length > 0 ? createState(threads, state) : null;
     state.transitions.set(starters, nextState);
   }
   return nextState;
 }
 
-/** Reverses `trail`, and leaves out the terminals that have no value. */
-function compileInstructions(trail: NodeList, termCount: number): Instruction | null {
-  let instructions: Instruction | null = null;
-  let termIndex = termCount;
-  for (let item = trail; item?.node.action; item = item.next) {
-    const { action } = item.node;
-    if (action.type === 'terminal') termIndex--;
-    if (action.type !== 'terminal' || action.hasValue)
-      instructions = { action, node: item.node, termIndex, next: instructions };
-  }
-  return instructions;
-}
-
-export function getFirstDerivation(state: State): Derivation | null {
-  if (state.firstDerivation !== undefined) return state.firstDerivation;
-  state.firstDerivation = advanceThreads(state, null).reduceRight<Derivation | null>(
-    (next, { trail, rank }) => ({ instructions: compileInstructions(trail, state.termCount), rank, next }),
+/** Returns the first of the derivations that end in `state`, in order of precedence. */
+export function findFirstDerivation(state: State): Derivation | null {
+  state.firstDerivation = advanceThreads(state.threads, null).reduceRight<Derivation | null>(
+    (next, { trail }) => ({ trail, next, evaluate: undefined }),
     null,
   );
   return state.firstDerivation;

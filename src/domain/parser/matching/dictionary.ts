@@ -1,122 +1,128 @@
-// Holds the words of all rules, so that each word of a line is looked up once and not once per rule.
-// Rules add their words while their modules load. Entries are indexed when a line first needs them.
+// Holds the words of all rules, so that a token costs one lookup and not one per rule.
+// Rules only list their words at load. A word is indexed when a line first has a token with its initial.
 import type { Token } from '@/domain/parser/tokenizer';
-import type { GrammarNode } from './grammar-node';
+import {
+  addOption,
+  createBuildNode,
+  createChoiceNode,
+  createSequenceNode,
+  createTerminalNode,
+  type ChoiceNode,
+  type GrammarNode,
+} from './grammar-node';
 
-/** A word, a fixed phrase or a number. */
+/** What the grammar knows about one token text. */
 export interface Term {
-  /** Its value in each terminal that accepts it. */
+  /** The terminals that accept the token, with its value in each. */
   values: Map<GrammarNode, unknown>;
-  /** Filled in by the automaton. */
-  starters: ReadonlySet<GrammarNode> | undefined;
+  /** Accepts the token as a part of a longer word, such as "week" in "next week". */
+  partTerminal: GrammarNode | undefined;
+  /** The same, but only with no space before it, such as 일 in 내일. */
+  attachedPartTerminal: GrammarNode | undefined;
+  /** All words that start with the token are indexed, and so are its values as a number. */
+  isComplete: boolean;
+  /** The automaton sets these on first use: for the token after a space, and with no space before it. */
+  spacedStarters: ReadonlySet<GrammarNode> | undefined;
+  attachedStarters: ReadonlySet<GrammarNode> | undefined;
 }
 
-export interface TermMatch {
-  term: Term;
-  /** The index of the first token after the term. */
-  end: number;
-}
-
-interface Entry {
-  text: string;
+/** A choice between `terminal`, which accepts all words of one token, and a sequence for each longer word. */
+export interface WordList {
+  node: ChoiceNode;
   terminal: GrammarNode;
-  value: unknown;
-  next: Entry | undefined;
+  hasValue: boolean;
 }
 
-/** A trie over token texts. */
-interface TrieNode {
-  term: Term | undefined;
-  /** By a next token that may follow a space. */
-  spacedChildren: Map<string, TrieNode> | undefined;
-  /** By a next token that must follow with no space. */
-  attachedChildren: Map<string, TrieNode> | undefined;
+interface PendingWord {
+  text: string;
+  value: unknown;
+  list: WordList;
+  next: PendingWord | undefined;
 }
 
 const MAX_DIGIT_COUNT = 4;
-const TRIE_KEY = / ?(?:'s\b|[a-z]+|\d+|.)/g;
-const NO_TERMS: readonly TermMatch[] = [];
+/** Splits a word as the tokenizer splits a line, and keeps the space before each token. */
+const TOKEN = / ?(?:'s\b|[a-z]+|\d+|.)/g;
 
-const unindexedEntriesByInitial = new Map<string, Entry>();
-const trieNodesByFirstToken = new Map<string, TrieNode>();
+const pendingWordsByInitial = new Map<string, PendingWord>();
 const digitReaders = new Map<GrammarNode, (text: string) => unknown>();
-const termsByNumber = new Map<string, Term>();
+const termsByText = new Map<string, Term>();
 
-export function addWords(alternatives: string, terminal: GrammarNode, value: unknown): void {
+export function createWordList(hasValue: boolean): WordList {
+  const terminal = createTerminalNode(hasValue);
+  return { node: createChoiceNode([terminal]), terminal, hasValue };
+}
+
+/** Makes `list` accept each of the `|`-separated `alternatives`. */
+export function addWords(list: WordList, alternatives: string, value: unknown): void {
   alternatives.split('|').forEach((text) => {
     const initial = text.charAt(0);
-    unindexedEntriesByInitial.set(initial, { text, terminal, value, next: unindexedEntriesByInitial.get(initial) });
+    pendingWordsByInitial.set(initial, { text, value, list, next: pendingWordsByInitial.get(initial) });
   });
 }
 
+/** Makes `terminal` accept each number for which `read` does not return null. */
 export function addDigitReader(terminal: GrammarNode, read: (text: string) => unknown): void {
   digitReaders.set(terminal, read);
 }
 
-function getOrAddChild(children: Map<string, TrieNode>, key: string): TrieNode {
-  const child = children.get(key) ?? { term: undefined, spacedChildren: undefined, attachedChildren: undefined };
-  children.set(key, child);
-  return child;
-}
-
-function indexEntry({ text, terminal, value }: Entry): void {
-  const keys = text.match(TRIE_KEY) ?? [text];
-  const node = keys
-    .slice(1)
-    .reduce(
-      (parent, key) =>
-        key.startsWith(' ')
-          ? getOrAddChild((parent.spacedChildren ??= new Map()), key.slice(1))
-          : getOrAddChild((parent.attachedChildren ??= new Map()), key),
-      getOrAddChild(trieNodesByFirstToken, keys[0]),
-    );
-  node.term ??= { values: new Map(), starters: undefined };
-  node.term.values.set(terminal, value);
-}
-
-function findTrieNode(text: string): TrieNode | undefined {
-  const node = trieNodesByFirstToken.get(text);
-  const entries = node ? undefined : unindexedEntriesByInitial.get(text.charAt(0));
-  if (!entries) return node;
-  unindexedEntriesByInitial.delete(text.charAt(0));
-  for (let entry: Entry | undefined = entries; entry; entry = entry.next) indexEntry(entry);
-  return trieNodesByFirstToken.get(text);
-}
-
-function createNumberTerm(text: string): Term {
-  const term: Term = { values: new Map(), starters: undefined };
-  digitReaders.forEach((read, terminal) => {
-    const value = read(text);
-    if (value !== null) term.values.set(terminal, value);
-  });
-  termsByNumber.set(text, term);
+function getOrAddTerm(text: string): Term {
+  let term = termsByText.get(text);
+  if (!term) {
+    term = {
+      values: new Map(),
+      partTerminal: undefined,
+      attachedPartTerminal: undefined,
+      isComplete: false,
+      spacedStarters: undefined,
+      attachedStarters: undefined,
+    };
+    termsByText.set(text, term);
+  }
   return term;
 }
 
-function collectTerms(node: TrieNode, tokens: readonly Token[], end: number, matches: TermMatch[]): void {
-  if (node.term) matches.push({ term: node.term, end });
-  const token = tokens[end];
-  if (!token) return;
-  const spacedChild = node.spacedChildren?.get(token.text);
-  if (spacedChild) collectTerms(spacedChild, tokens, end + 1, matches);
-  const attachedChild = !token.hasSpaceBefore && node.attachedChildren?.get(token.text);
-  if (attachedChild) collectTerms(attachedChild, tokens, end + 1, matches);
+function getPartTerminal(part: string, index: number): GrammarNode {
+  const term = getOrAddTerm(part.trimStart());
+  const key = index === 0 || part.startsWith(' ') ? 'partTerminal' : 'attachedPartTerminal';
+  // A line may already have had this token, and its starters do not include a terminal that is added now.
+  if (!term[key]) term.spacedStarters = term.attachedStarters = undefined;
+  return (term[key] ??= createTerminalNode(false));
 }
 
-/** Returns the terms that start at `tokens[index]`, and keeps them on that token. */
-export function findTerms(tokens: readonly Token[], index: number): readonly TermMatch[] {
-  const token = tokens[index];
-  if (!token) return NO_TERMS;
-  if (token.terms) return token.terms;
+function indexWord({ text, value, list }: PendingWord): void {
+  const parts = text.match(TOKEN) ?? [];
+  if (parts.length === 1) {
+    getOrAddTerm(text).values.set(list.terminal, value);
+    return;
+  }
+  const nodes = parts.map(getPartTerminal);
+  if (list.hasValue) nodes.push(createBuildNode(() => value, 0));
+  addOption(list.node, createSequenceNode(nodes));
+}
 
-  const node = findTrieNode(token.text);
-  const isNumber = token.type === 'number' && token.text.length <= MAX_DIGIT_COUNT;
-  if (!node && !isNumber) return (token.terms = NO_TERMS);
+function completeTerm({ type, text }: Token): Term | undefined {
+  const initial = text.charAt(0);
+  for (let word = pendingWordsByInitial.get(initial); word; word = word.next) indexWord(word);
+  pendingWordsByInitial.delete(initial);
 
-  const matches = isNumber
-    ? [{ term: termsByNumber.get(token.text) ?? createNumberTerm(token.text), end: index + 1 }]
-    : [];
-  if (node) collectTerms(node, tokens, index + 1, matches);
-  token.terms = matches;
-  return matches;
+  const isNumber = type === 'number' && text.length <= MAX_DIGIT_COUNT;
+  const term = isNumber ? getOrAddTerm(text) : termsByText.get(text);
+  if (!term) return undefined;
+  if (isNumber) {
+    digitReaders.forEach((read, terminal) => {
+      const value = read(text);
+      if (value !== null) term.values.set(terminal, value);
+    });
+  }
+  term.isComplete = true;
+  return term;
+}
+
+/** Returns undefined for a token that no rule has. */
+export function findTerm(token: Token): Term | undefined {
+  const { text } = token;
+  const term = termsByText.get(text);
+  if (term) return term.isComplete ? term : completeTerm(token);
+  return token.type === 'number' || pendingWordsByInitial.has(text.charAt(0)) ? completeTerm(token) : undefined;
 }

@@ -1,33 +1,47 @@
+// A grammar is an acyclic graph of these nodes, which pattern.ts builds. matcher.ts explains how it is run.
 import type { Token } from '@/domain/parser/tokenizer';
 
 /** Tests the position before `tokens[index]` and consumes nothing. */
 export type Guard = (tokens: readonly Token[], index: number) => boolean;
 
-/** What a match runs, in order, to compute its value on a stack. A terminal consumes one term. */
-export type Action =
-  | { type: 'terminal'; hasValue: boolean }
-  | { type: 'guard'; test: Guard }
-  | { type: 'build'; valueCount: number; build: (...values: unknown[]) => unknown };
+/** Combines the values of a rule's parts. Returns null to reject the match. */
+export type Build = (...values: unknown[]) => unknown;
 
 export type NodeList = { node: GrammarNode; next: NodeList } | null;
 
-export interface GrammarNode {
-  type: 'action' | 'choice' | 'sequence';
-  action: Action | null;
-  children: readonly GrammarNode[];
+interface NodeBase {
+  /** The node can match without consuming a token. */
   canBeEmpty: boolean;
-  /** The nodes whose match can begin with a match of this node. */
+  /** The parents whose match can begin with a match of this node. */
   beginningOf: NodeList;
 }
 
-const NO_CHILDREN: readonly GrammarNode[] = [];
+/** An earlier option takes precedence. */
+export type ChoiceNode = NodeBase & { type: 'choice'; children: GrammarNode[] };
 
-export function createActionNode(action: Action): GrammarNode {
-  return { type: 'action', action, children: NO_CHILDREN, canBeEmpty: action.type !== 'terminal', beginningOf: null };
+export type GrammarNode =
+  | ChoiceNode
+  | (NodeBase & { type: 'sequence'; children: readonly GrammarNode[] })
+  | (NodeBase & { type: 'terminal'; hasValue: boolean })
+  | (NodeBase & { type: 'guard'; test: Guard })
+  | (NodeBase & { type: 'build'; build: Build; valueCount: number });
+
+/** Consumes one token. The dictionary holds which tokens it accepts, and their values. */
+export function createTerminalNode(hasValue: boolean): GrammarNode {
+  return { type: 'terminal', canBeEmpty: false, beginningOf: null, hasValue };
 }
 
-export function createChoiceNode(children: readonly GrammarNode[]): GrammarNode {
-  const node: GrammarNode = { type: 'choice', action: null, children, canBeEmpty: false, beginningOf: null };
+export function createGuardNode(test: Guard): GrammarNode {
+  return { type: 'guard', canBeEmpty: true, beginningOf: null, test };
+}
+
+/** Ends a rule: replaces the last `valueCount` values with the result of `build`. */
+export function createBuildNode(build: Build, valueCount: number): GrammarNode {
+  return { type: 'build', canBeEmpty: true, beginningOf: null, build, valueCount };
+}
+
+export function createChoiceNode(children: GrammarNode[]): ChoiceNode {
+  const node: ChoiceNode = { type: 'choice', canBeEmpty: false, beginningOf: null, children };
   children.forEach((child) => {
     child.beginningOf = { node, next: child.beginningOf };
     node.canBeEmpty ||= child.canBeEmpty;
@@ -35,12 +49,18 @@ export function createChoiceNode(children: readonly GrammarNode[]): GrammarNode 
   return node;
 }
 
+/** Makes `option`, which cannot be empty, the first option of `choice`. */
+export function addOption(choice: ChoiceNode, option: GrammarNode): void {
+  choice.children.unshift(option);
+  option.beginningOf = { node: choice, next: option.beginningOf };
+}
+
 export function createSequenceNode(children: readonly GrammarNode[]): GrammarNode {
-  const node: GrammarNode = { type: 'sequence', action: null, children, canBeEmpty: true, beginningOf: null };
-  children.forEach((child) => {
-    if (!node.canBeEmpty) return;
+  const node: GrammarNode = { type: 'sequence', canBeEmpty: true, beginningOf: null, children };
+  // A sequence can begin with any child up to the first one that cannot be empty.
+  node.canBeEmpty = children.every((child) => {
     child.beginningOf = { node, next: child.beginningOf };
-    node.canBeEmpty = child.canBeEmpty;
+    return child.canBeEmpty;
   });
   return node;
 }

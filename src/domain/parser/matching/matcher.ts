@@ -1,82 +1,57 @@
-// Finds the longest match with the automaton, then runs the guards and `build` functions of that match alone.
+// Finds the longest match of a pattern (grammar-node.ts) that starts at a given token.
+//
+// 1. Forwards: dictionary.ts looks up each token, and automaton.ts takes one transition for it, until no rule
+//    continues. No rule's own code runs yet.
+// 2. Backwards: each state on the way lists its derivations, the complete ways through the grammar that end there.
+//    derivation.ts runs the guards and `build` functions of one. The first that they accept is the match.
+//
+// In "at 3 in Leeds" the automaton reads "at 3 in", because "at 3 in the afternoon" is a phrase. That state has no
+// derivation, so the match is the first accepted derivation of the state before it, "at 3".
+//
+// The dictionary, the states and the compiled derivations are built on first use and kept. Values never are.
 import type { Pattern } from '@/domain/parser/pattern';
 import type { Token } from '@/domain/parser/tokenizer';
-import { createStartState, getFirstDerivation, getNextState, type Derivation, type State } from './automaton';
-import { findTerms, type TermMatch } from './dictionary';
+import { createStartState, findFirstDerivation, getNextState, type State } from './automaton';
+import { compileTrail, type Input } from './derivation';
+import { findTerm, type Term } from './dictionary';
 
 export interface Match<Value> {
   value: Value;
   /** The index of the first token after the match. */
   end: number;
-  rank: string;
 }
 
-/** Returns the longest match that starts at `tokens[index]` and ends at or before `maxEnd`. */
-export type Matcher<Value> = (tokens: readonly Token[], index: number, maxEnd?: number) => Match<Value> | undefined;
+/** Returns the longest match that starts at `tokens[start]` and ends at or before `maxEnd`. */
+export type Matcher<Value> = (tokens: readonly Token[], start: number, maxEnd?: number) => Match<Value> | undefined;
 
-const INITIAL_STACK_CAPACITY = 8;
+export function createMatcher<Value>(pattern: Pattern<Value>): Matcher<Value> {
+  let startState: State | undefined;
+  // Each call overwrites these. A guard may call another matcher but never this one, as the grammar has no cycle.
+  const terms: Term[] = [];
+  const input: Input = { tokens: [], start: 0, terms };
 
-interface Search {
-  tokens: readonly Token[];
-  start: number;
-  maxEnd: number;
-  /** The terms from `start` on. Only the first `termCount` of the current state belong to it. */
-  path: TermMatch[];
-  best: Match<unknown> | undefined;
-}
-
-/** Returns null if a guard or a `build` function rejects the derivation. */
-function evaluate({ instructions }: Derivation, { tokens, start, path }: Search): unknown {
-  const stack = new Array<unknown>(INITIAL_STACK_CAPACITY);
-  let size = 0;
-  for (let instruction = instructions; instruction; instruction = instruction.next) {
-    const { action, node, termIndex } = instruction;
-    if (action.type === 'terminal') {
-      stack[size++] = path[termIndex]?.term.values.get(node);
-    } else if (action.type === 'build') {
-      const { build, valueCount } = action;
-      size -= valueCount;
-      const value = valueCount === 1 ? build(stack[size]) : build(...stack.slice(size, size + valueCount));
-      if (value === null) return null;
-      stack[size++] = value;
-    } else if (!action.test(tokens, termIndex === 0 ? start : (path[termIndex - 1]?.end ?? start))) {
-      return null;
+  return (tokens, start, maxEnd) => {
+    let state = (startState ??= createStartState(pattern));
+    let end = start;
+    while (end !== maxEnd) {
+      const token = tokens[end];
+      const term = token && findTerm(token);
+      const nextState = term && getNextState(state, term, token.hasSpaceBefore);
+      if (!nextState) break;
+      terms[end - start] = term;
+      state = nextState;
+      end++;
     }
-  }
-  return stack[0];
-}
 
-/** Makes a match that ends in `state` the best one, if it is longer or takes precedence. */
-function tryDerivations(state: State, end: number, search: Search): void {
-  const { best } = search;
-  for (let derivation = getFirstDerivation(state); derivation; derivation = derivation.next) {
-    if (best?.end === end && best.rank <= derivation.rank) return;
-    const value = evaluate(derivation, search);
-    if (value === null) continue;
-    search.best = { value, end, rank: derivation.rank };
-    return;
-  }
-}
-
-/** Tries every term at `index`, because terms overlap: "next week" is also "next" and "week". */
-function searchFrom(state: State, index: number, search: Search): void {
-  const matches = findTerms(search.tokens, index);
-  // Longer terms come last. Trying them first spares the evaluation of shorter matches.
-  for (let position = matches.length - 1; position >= 0; position--) {
-    const match = matches[position];
-    const nextState = match && match.end <= search.maxEnd && getNextState(state, match.term);
-    if (!nextState) continue;
-    search.path[state.termCount] = match;
-    if (match.end < search.maxEnd) searchFrom(nextState, match.end, search);
-    if (!search.best || search.best.end <= match.end) tryDerivations(nextState, match.end, search);
-  }
-}
-
-export function createMatcher<Value>({ node }: Pattern<Value>): Matcher<Value> {
-  const startState = createStartState(node);
-  return (tokens, start, maxEnd = tokens.length) => {
-    const search: Search = { tokens, start, maxEnd, path: [], best: undefined };
-    searchFrom(startState, start, search);
-    return search.best as Match<Value> | undefined;
+    for (; state.previous; state = state.previous, end--) {
+      let derivation = state.firstDerivation === undefined ? findFirstDerivation(state) : state.firstDerivation;
+      for (; derivation; derivation = derivation.next) {
+        input.tokens = tokens;
+        input.start = start;
+        const value = (derivation.evaluate ??= compileTrail(derivation.trail, input))() as Value | null;
+        if (value !== null) return { value, end };
+      }
+    }
+    return undefined;
   };
 }
