@@ -11,9 +11,13 @@ import {
   type Tag,
   type Todo,
 } from './records';
+import { MINUTES_PER_DAY } from './reminders/reminder-offset';
 import { MAX_REPEAT_INTERVAL, type Repeat } from './repeat';
 import { validateTagName } from './tag-name';
 import { validateTitle } from './todos';
+
+/** One year. `planReminders` steps through every occurrence of a repeat that falls within the offset. */
+const MAX_REMINDER_OFFSET_MIN = 365 * MINUTES_PER_DAY;
 
 export const idSchema = z.guid().toLowerCase();
 export const instantSchema = z.int();
@@ -53,7 +57,7 @@ export const todoSchema = z.object({
   completedAt: instantSchema.nullable().default(null),
   tagIds: z.array(idSchema).default([]),
   repeatRuleId: idSchema.nullable().default(null),
-  reminderOffsetMin: z.int().min(NO_REMINDER).nullable().default(null),
+  reminderOffsetMin: z.int().min(NO_REMINDER).max(MAX_REMINDER_OFFSET_MIN).nullable().default(null),
   sortIndex: z.number(),
   createdAt: instantSchema,
 }) satisfies z.ZodType<Todo>;

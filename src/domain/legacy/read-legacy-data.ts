@@ -13,9 +13,9 @@ const LEGACY_NAMESPACE = 'b7d3a1f0-52c6-4e8b-8f27-94c0e6a3d15b';
 const LEGACY_INSTANT = Date.UTC(2020, 0, 1);
 const LEGACY_STAMP = { updatedAt: LEGACY_INSTANT, deletedAt: null };
 
-const legacyIdSchema = z.union([z.string(), z.number()]);
+const legacyIdSchema = z.union([z.string(), z.number()]).transform(String);
 
-// An unreadable optional field costs only that field.
+// An invalid optional field takes its default, and the to-do is kept.
 const legacyTodoSchema = z.object({
   id: legacyIdSchema,
   title: z.string().trim(),
@@ -38,18 +38,12 @@ const legacyTodoSchema = z.object({
 const legacyTagSchema = z.object({ id: legacyIdSchema, name: z.string() });
 
 type LegacyTodo = z.infer<typeof legacyTodoSchema>;
+type LegacyTag = z.infer<typeof legacyTagSchema>;
 
 /** Converts the values of `LEGACY_KEYS`. Throws if a value is not in the assumed format. */
 export function readLegacyData(values: Record<string, string | null>, clock: Clock): { todos: Todo[]; tags: Tag[] } {
-  const tags = parseEntries(values, 'tags', legacyTagSchema)
-    .map(({ id, name }, index) => ({
-      ...LEGACY_STAMP,
-      id: deriveId('tags', id),
-      name: truncateTagName(normalizeTagName(name).replace(/[\s#＃]+/g, '-')),
-      colorIndex: (index + 1) % COLOR_COUNT,
-    }))
-    .filter((tag) => tag.name !== '');
-  const tagIds = new Set(tags.map((tag) => tag.id));
+  const legacyTags = parseEntries(values, 'tags', legacyTagSchema).filter(({ name }) => normalizeTagName(name) !== '');
+  const tagsByLegacyId = new Map(legacyTags.map((tag, index) => [tag.id, convertTag(tag, index)]));
 
   const todos = parseEntries(values, 'todos', legacyTodoSchema)
     .filter(({ title, memo }) => title !== '' || memo !== '')
@@ -57,20 +51,30 @@ export function readLegacyData(values: Record<string, string | null>, clock: Clo
       ...LEGACY_STAMP,
       ...convertText(todo),
       ...convertDueAt(todo.dueAt, clock),
-      id: deriveId('todos', todo.id),
+      id: deriveId('todos', todo.id, todo.title || todo.memo),
       timeAmbiguous: false,
       completedAt: todo.done ? LEGACY_INSTANT : null,
-      tagIds: [...new Set(todo.tagIds.map((id) => deriveId('tags', id)))].filter((id) => tagIds.has(id)),
+      tagIds: [...new Set(todo.tagIds)].flatMap((id) => tagsByLegacyId.get(id)?.id ?? []),
       repeatRuleId: null,
       reminderOffsetMin: null,
       sortIndex: index,
       createdAt: LEGACY_INSTANT,
     }));
-  return { todos, tags };
+  return { todos, tags: [...tagsByLegacyId.values()] };
 }
 
-function deriveId(key: (typeof LEGACY_KEYS)[number], legacyId: string | number): string {
-  return deriveUuid(`${key}:${legacyId}`, LEGACY_NAMESPACE);
+/** Includes `text`, because a `legacyId` that is a counter can name different records on two devices. */
+function deriveId(key: (typeof LEGACY_KEYS)[number], legacyId: string, text: string): string {
+  return deriveUuid(`${key}:${legacyId}:${text}`, LEGACY_NAMESPACE);
+}
+
+function convertTag({ id, name }: LegacyTag, index: number): Tag {
+  return {
+    ...LEGACY_STAMP,
+    id: deriveId('tags', id, name),
+    name: truncateTagName(normalizeTagName(name).replace(/[\s#＃]+/g, '-')),
+    colorIndex: (index + 1) % COLOR_COUNT,
+  };
 }
 
 /** Skips a damaged entry. If no entry matches `schema`, the assumed format is wrong, and this throws. */

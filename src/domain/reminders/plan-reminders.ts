@@ -1,8 +1,8 @@
 import { addDays, getTimeParts, MS_PER_MINUTE, toEpochDay, type LocalDate, type LocalTime } from '@/domain/calendar';
 import { getMoment, toInstant, type Clock } from '@/domain/clock';
-import { getNextOccurrenceId } from '@/domain/completion';
+import { hasLaterOccurrence } from '@/domain/completion';
 import type { Formatter } from '@/domain/formatter';
-import { findLiveTodo, findRepeatRule, type Records, type Todo } from '@/domain/records';
+import { findRepeatRule, type Records, type Todo } from '@/domain/records';
 import { getNextOccurrence } from '@/domain/repeat';
 import { partitionTodos } from '@/domain/todo-order';
 import { getReminderId, type Reminder } from './reminder';
@@ -50,10 +50,10 @@ function toWallClockMinute(date: LocalDate, time: LocalTime): number {
   return toEpochDay(date) * MINUTES_PER_DAY + hour * 60 + minute;
 }
 
-/** Returns null if `todo` does not repeat, or if its next occurrence is a to-do that has reminders of its own. */
+/** Returns null if `todo` does not repeat, or if a later occurrence exists, which has reminders of its own. */
 function findNextDate(records: Records, todo: Todo, date: LocalDate, today: LocalDate): LocalDate | null {
   const rule = findRepeatRule(records, todo);
-  if (!rule || (date === todo.dueDate && findLiveTodo(records, getNextOccurrenceId(todo.id)))) return null;
+  if (!rule || (date === todo.dueDate && hasLaterOccurrence(records, todo))) return null;
   return getNextOccurrence(rule, date, today);
 }
 

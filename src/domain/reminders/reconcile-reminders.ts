@@ -15,7 +15,7 @@ interface ReconcileInput {
   planned: readonly Reminder[];
   pending: readonly Reminder[];
   delivered: readonly Reminder[];
-  /** The pending queue, in order. The system's notifications already reflect it, and `records` may not. */
+  /** The unmerged entries of the pending queue, in order. The system's notifications already reflect them. */
   queue: readonly MergeableEntry[];
   /** Schedules a planned reminder even if an equal one is pending. */
   replacesAll: boolean;

@@ -19,12 +19,13 @@ export function renewTombstone(record: BaseRecord, now: Instant): BaseRecord {
   return isLive(record) || isRecent(record.deletedAt, now) ? record : { ...record, deletedAt: now };
 }
 
+export function isExpiredTombstone(record: BaseRecord, now: Instant): boolean {
+  return record.deletedAt !== null && now - Math.max(record.deletedAt, record.updatedAt) >= TOMBSTONE_LIFETIME_MS;
+}
+
 /** Returns the uploaded tombstones that are 30 days old, with the subtasks of such to-dos. A rule in use stays. */
 export function findExpiredRecords(records: Records, isQueued: RecordPredicate, now: Instant): Changes {
-  const isExpired: RecordPredicate = (type, record) =>
-    record.deletedAt !== null &&
-    now - Math.max(record.deletedAt, record.updatedAt) >= TOMBSTONE_LIFETIME_MS &&
-    !isQueued(type, record);
+  const isExpired: RecordPredicate = (type, record) => isExpiredTombstone(record, now) && !isQueued(type, record);
 
   return selectRecords(
     records,

@@ -4,13 +4,14 @@ import type { Todo } from '@/domain/records';
 import { hasNewReminder } from '@/domain/reminders/new-reminder';
 import { planReminders } from '@/domain/reminders/plan-reminders';
 import { reconcileReminders } from '@/domain/reminders/reconcile-reminders';
-import { parseQueue, type MergeableEntry } from '@/domain/widgets/parse-queue';
+import { parseQueue } from '@/domain/widgets/parse-queue';
 import { createObservable, type Observable } from '@/services/emitter';
 import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
 import type { Store } from '@/services/store/store';
 import { getRecordKey } from '@/services/store/storage-format';
 import type { AppGroup } from '@/services/widgets/app-group';
+import { getUnmergedEntries } from '@/services/widgets/merged-entries';
 import type { NotificationPermission, Notifier } from './notifier';
 
 /** Commits within this time share one reconciliation, which also keeps it out of the frame of a tap. */
@@ -44,19 +45,14 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
   /** The UTC offset at the last complete reconciliation. */
   let scheduledUtcOffset: number | null = null;
 
-  /** The widget service reports an unreadable queue, which must not stop the reminders of the stored to-dos. */
-  async function readQueue(): Promise<MergeableEntry[]> {
-    const files = await appGroup.readQueueEntries().catch(() => []);
-    return parseQueue(files).flatMap(({ entry }) => entry ?? []);
-  }
-
   const reconcile = createSerialTask(async () => {
     permission.setValue(await notifier.getPermission());
     // A voice add is queued before its reminder is scheduled, and stored before it leaves the queue. Reading in this
     // order therefore finds the to-do of every pending reminder in the queue or in the store.
     const pending = await notifier.getPendingReminders();
     const delivered = await notifier.getDeliveredReminders();
-    const queue = await readQueue();
+    // The widget service reports an unreadable queue, which must not stop the reminders of the stored to-dos.
+    const queueFiles = await appGroup.readQueueEntries().catch(() => []);
     const { records, settings } = store.getState();
     const now = getMoment(clock);
     const utcOffset = clock.getUtcOffset(now.instant);
@@ -66,7 +62,7 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
       planned: planReminders(records, { clock, formatter, untimedReminderTime: settings.untimedReminderTime }),
       pending,
       delivered,
-      queue,
+      queue: getUnmergedEntries(store, parseQueue(queueFiles)),
       // A pending trigger may keep the instant of the zone in which it was scheduled.
       replacesAll: utcOffset !== scheduledUtcOffset,
     });

@@ -1,20 +1,21 @@
 import { buildChanges, createEmptyRecords, type MutableRecords } from '@/domain/changes';
 import { RECORD_TYPES, type RecordByType, type RecordType, type Subtask, type Todo } from '@/domain/records';
 import { isCloudVersionWinner, isCompletionDifferent, isSameVersion, mergeQueuedTodo } from '@/domain/sync/merge';
-import type { Store } from '@/services/store/store';
+import { isExpiredTombstone } from '@/domain/sync/purge';
 import { decodeRecord, isNewerFormat } from './cloud-format';
-import { findQueueEntry, isTapped } from './sync-context';
+import { findQueueEntry, isTapped, type SyncContext } from './sync-context';
 import { commitSyncState, getSyncState, type SyncState } from './sync-state';
 import type { CloudRecord } from './sync-store';
 
 /** Merges `cloudRecords` into the store, in one write with `stateFields`. Skips the records that cannot be read. */
 export function mergeCloudRecords(
-  store: Store,
+  { store, clock }: SyncContext,
   cloudRecords: readonly CloudRecord[],
   stateFields: Partial<SyncState> = {},
 ): void {
   const { records } = store.getState();
   const state = getSyncState(store);
+  const now = clock.getInstant();
   const synced = createEmptyRecords();
   const queued = createEmptyRecords();
   const unreconciledTodoIds = new Set(state.unreconciledTodoIds);
@@ -23,9 +24,11 @@ export function mergeCloudRecords(
   function mergeRecord<Type extends RecordType>(type: Type, cloud: RecordByType[Type]): void {
     const local = records[type].get(cloud.id);
     const isQueued = findQueueEntry(store, type, cloud.id) !== undefined;
+    // Another device may have purged such a tombstone and then imported the record with an earlier `updatedAt`.
+    const isPurgeable = local !== undefined && !isQueued && isExpiredTombstone(local, now);
     if (local && isSameVersion(local, cloud)) {
       if (isQueued) synced[type].set(cloud.id, local);
-    } else if (isCloudVersionWinner(local, cloud)) {
+    } else if (isPurgeable || isCloudVersionWinner(local, cloud)) {
       synced[type].set(cloud.id, cloud);
     } else if (local && !isQueued) {
       // Another device filled a re-created zone with an earlier version.

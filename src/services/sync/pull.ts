@@ -19,7 +19,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   do {
     const { token } = getSyncState(store);
     page = await sendRequest((syncStore) => syncStore.fetchChanges(token, BATCH_SIZE));
-    mergePage(store, page);
+    mergePage(context, page);
     await store.flush();
   } while (page.hasMore);
 
@@ -28,7 +28,8 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   await reconcileOccurrences(context);
 }
 
-function mergePage(store: Store, page: ChangePage): void {
+function mergePage(context: SyncContext, page: ChangePage): void {
+  const { store } = context;
   const state = getSyncState(store);
   const isFirstPageOfFullFetch = state.token === null;
 
@@ -39,7 +40,7 @@ function mergePage(store: Store, page: ChangePage): void {
   const isMarkerMissing = isFirstPageOfFullFetch || page.deletedIds.includes(ZONE_MARKER_ID);
   const fetchedGeneration = marker?.payload ?? (isMarkerMissing ? null : state.fetchedGeneration);
 
-  mergeCloudRecords(store, page.records, { token: page.token, missingIds: [...missingIds], fetchedGeneration });
+  mergeCloudRecords(context, page.records, { token: page.token, missingIds: [...missingIds], fetchedGeneration });
 }
 
 function getCloudIds(store: Store): string[] {

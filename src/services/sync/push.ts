@@ -3,7 +3,6 @@ import type { Instant } from '@/domain/clock';
 import { editRecord, type BaseRecord, type RecordType } from '@/domain/records';
 import { renewTombstone } from '@/domain/sync/purge';
 import type { SyncQueueEntry } from '@/services/store/state';
-import type { Store } from '@/services/store/store';
 import { createZoneMarker, decodeRecord, encodeRecord, getCloudId, isNewerFormat } from './cloud-format';
 import { mergeCloudRecords } from './merge-cloud-records';
 import { findRecords, processInBatches, type SyncContext } from './sync-context';
@@ -42,7 +41,7 @@ export async function pushChanges(context: SyncContext): Promise<PushResult> {
     });
     const requests = uploads.map((upload) => createSaveRequest(upload, clock.getInstant()));
     const result = await sendRequest((syncStore) => syncStore.saveRecords(requests));
-    applySaveResult(store, uploads, result);
+    applySaveResult(context, uploads, result);
     await store.flush();
     answeredCount += result.savedIds.length + result.conflicts.length;
     hasConflicts ||= result.conflicts.some((conflict) => !isNewerFormat(conflict));
@@ -67,7 +66,8 @@ function createSaveRequest({ type, record, updatedAtBeforeTap }: Upload, now: In
   };
 }
 
-function applySaveResult(store: Store, uploads: Upload[], { savedIds, conflicts }: SaveResult): void {
+function applySaveResult(context: SyncContext, uploads: Upload[], { savedIds, conflicts }: SaveResult): void {
+  const { store } = context;
   const { records } = store.getState();
   const savedIdSet = new Set(savedIds);
   const conflictsById = new Map(conflicts.map((conflict) => [conflict.id, conflict]));
@@ -86,5 +86,5 @@ function applySaveResult(store: Store, uploads: Upload[], { savedIds, conflicts 
   );
   const syncedRecords = buildChanges((type) => findRecords(records, type, syncedUploads));
   store.commit({ syncedRecords, changes: restampedRecords });
-  if (conflicts.length > 0) mergeCloudRecords(store, conflicts);
+  if (conflicts.length > 0) mergeCloudRecords(context, conflicts);
 }

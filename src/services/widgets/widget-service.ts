@@ -5,15 +5,13 @@ import { mergeEntries } from '@/domain/widgets/merge-queue';
 import { parseQueue, type ParsedQueueFile } from '@/domain/widgets/parse-queue';
 import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
-import { createMetadataEntry, type MetadataKey } from '@/services/store/state';
+import { createMetadataEntry } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
 import type { AppGroup } from './app-group';
+import { getUnmergedEntries, MERGED_ENTRY_NAMES } from './merged-entries';
 
 /** Keeps the snapshot's build off the frames that follow a tap, and gives a burst of changes one write. */
 export const SNAPSHOT_DELAY_MS = 400;
-
-/** The queue files that the records include. A file outlives its merge if the app exits before deleting it. */
-const MERGED_ENTRY_NAMES: MetadataKey<string[]> = { name: 'mergedEntryNames', defaultValue: [] };
 
 export interface WidgetService extends BackgroundService {
   /** Writes a changed snapshot without the delay. A background task calls it last. Never rejects. */
@@ -51,8 +49,7 @@ export function createWidgetService({ store, clock, lifecycle, formatter, appGro
   });
 
   function commitNewEntries(files: ParsedQueueFile[]): void {
-    const mergedNames = new Set(store.getMetadata(MERGED_ENTRY_NAMES));
-    const entries = files.flatMap(({ name, entry }) => (entry && !mergedNames.has(name) ? entry : []));
+    const entries = getUnmergedEntries(store, files);
     if (entries.length === 0) return;
     const names = files.map((file) => file.name);
     store.commit({

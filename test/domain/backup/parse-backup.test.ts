@@ -80,6 +80,7 @@ it.each([
   ['updatedAt', '2027-02-29T00:00:00Z'],
   ['updatedAt', '2027-01-05T02:00:00'],
   ['reminderOffsetMin', -2],
+  ['reminderOffsetMin', 10 ** 12],
 ])('rejects a to-do whose %s is %.30j', async (field, value) => {
   await expect(parseText(editFirstTodo({ [field]: value }))).rejects.toMatchObject({
     problem: { kind: 'invalidField', record: { type: 'todos', index: 0 }, field, value },

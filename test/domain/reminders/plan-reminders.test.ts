@@ -98,6 +98,15 @@ describe('a repeating to-do', () => {
 
     expect(reminders.filter(({ todoId }) => todoId === todo.id)).toHaveLength(1);
   });
+
+  it('leaves later dates to an occurrence that follows a deleted one', () => {
+    const { todo, reminders } = planSeries({ kind: 'daily' }, {}, (source) => {
+      const deleted = { ...source, id: getNextOccurrenceId(source.id), dueDate: '2027-01-13', deletedAt: CREATED_AT };
+      return [deleted, { ...source, id: getNextOccurrenceId(deleted.id), dueDate: '2027-01-14' }];
+    });
+
+    expect(reminders.filter(({ todoId }) => todoId === todo.id)).toHaveLength(1);
+  });
 });
 
 describe('daylight saving time', () => {
