@@ -1,17 +1,18 @@
 import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { getReminderId } from '@/domain/reminders/reminder';
 import { useObservable } from '@/shared/hooks/use-services';
 import { Action, PanelSection, Select, type PanelProps } from '../shell/controls';
 import { useMoment, usePreviewScheme } from '../shell/use-preview-state';
 import { HomeScreenWidget } from './HomeScreenWidget';
 import { LockScreenWidgets } from './LockScreenWidgets';
 import { createLocalize, type WidgetProps } from './presentation';
-import type { WidgetSource } from './widget-content';
+import type { WidgetItem, WidgetSource } from './widget-content';
 import { createWidgetExtension } from './widget-extension';
 import './widgets.css';
 
 export function WidgetsPanel({ preview }: PanelProps): ReactElement {
   const { clock, device } = preview;
-  const { appGroup, locale } = device.platform;
+  const { appGroup, locale, notifier } = device.platform;
   const colorScheme = usePreviewScheme(preview);
   const now = useMoment(clock);
   const isAppOpen = useObservable(device.runtime) !== null;
@@ -21,10 +22,18 @@ export function WidgetsPanel({ preview }: PanelProps): ReactElement {
   const [sourceKind, setSourceKind] = useState<WidgetSource['kind']>('today');
 
   const extension = createWidgetExtension(appGroup, clock);
+
+  function toggleItem(item: WidgetItem): void {
+    const { todoId, dueDate } = item.id;
+    extension.toggleItem(item);
+    // As SetTodoCompletedIntent.swift does. Here only the app restores the reminder after an uncheck.
+    if (!item.isCompleted && dueDate !== null) void notifier.cancelReminder(getReminderId(todoId, dueDate));
+  }
+
   const getWidgetProps = (kind: WidgetSource['kind']): WidgetProps => ({
     content: extension.getContent({ kind, tagId }),
     localize: createLocalize(locale.language),
-    onToggle: extension.toggleItem,
+    onToggle: toggleItem,
     onOpenUrl: device.openUrl,
   });
 

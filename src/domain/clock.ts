@@ -4,7 +4,6 @@ import {
   getDateParts,
   getTimeParts,
   MS_PER_DAY,
-  MS_PER_HOUR,
   MS_PER_MINUTE,
   toEpochDay,
   type LocalDate,
@@ -49,10 +48,19 @@ export function getMoment(clock: Clock, instant: Instant = clock.getInstant()): 
   };
 }
 
+export function getMinuteOfDay(time: LocalTime): number {
+  const { hour, minute } = getTimeParts(time);
+  return hour * 60 + minute;
+}
+
+/** Returns the milliseconds from 1970-01-01 00:00 to `date` and `time`, without a time zone. */
+export function toWallClockMs(date: LocalDate, time: LocalTime): number {
+  return toEpochDay(date) * MS_PER_DAY + getMinuteOfDay(time) * MS_PER_MINUTE;
+}
+
 /** A time that DST repeats resolves to its first instant; a time that DST skips moves forward by the gap. */
 export function toInstant(clock: Clock, date: LocalDate, time: LocalTime): Instant {
-  const { hour, minute } = getTimeParts(time);
-  const wallClockMs = toEpochDay(date) * MS_PER_DAY + hour * MS_PER_HOUR + minute * MS_PER_MINUTE;
+  const wallClockMs = toWallClockMs(date, time);
   const applyOffset = (offset: number): Instant => wallClockMs - offset * MS_PER_MINUTE;
   const isInEffect = (offset: number): boolean => clock.getUtcOffset(applyOffset(offset)) === offset;
   const offsetBefore = clock.getUtcOffset(wallClockMs - MS_PER_DAY);

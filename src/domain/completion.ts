@@ -68,11 +68,12 @@ export function withdrawNextOccurrence(records: Records, source: Todo, now: Inst
   return { todos: [{ ...occurrence, createdAt: stamp, updatedAt: stamp, deletedAt: now }] };
 }
 
-/** Tells an occurrence that an uncheck deleted from one that the user deleted to end the series. */
+/** Distinguishes an occurrence that an uncheck deleted from one that the user deleted to end the series. */
 export function isWithdrawn(occurrence: Todo): boolean {
   return !isLive(occurrence) && occurrence.updatedAt <= occurrence.createdAt;
 }
 
+/** Whether the user has changed neither `occurrence` nor its subtasks since the app created them. */
 export function isUntouched(records: Records, occurrence: Todo): boolean {
   const subtasks = getSubtaskRecords(records, occurrence.id);
   // On a slow clock, an added subtask is stamped earlier than the occurrence.
@@ -80,7 +81,7 @@ export function isUntouched(records: Records, occurrence: Todo): boolean {
   return !hasAddedSubtask && [occurrence, ...subtasks].every((record) => record.updatedAt <= occurrence.createdAt);
 }
 
-/** Looks past deleted occurrences: the series goes on after the user deletes a completed one. */
+/** Skips deleted occurrences: the series continues after the user deletes a completed one. */
 export function hasLaterOccurrence(records: Records, source: Todo): boolean {
   const next = records.todos.get(getNextOccurrenceId(source.id));
   return next !== undefined && (isLive(next) || hasLaterOccurrence(records, next));

@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from './calendar';
 import type { Day } from './clock';
+import { addToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import type { Records, Tag, Todo } from './records';
 import { getTagIndex, getTodoTags, hasTag } from './tags';
@@ -43,8 +44,7 @@ export function getUpcomingList(todos: Records['todos'], today: Day, pausedIds: 
   for (const todo of [...open, ...completed]) {
     if (todo.dueDate === null) noDate.push(todo);
     else if (todo.dueDate > lastDate) later.push(todo);
-    else if (todosByDate.has(todo.dueDate)) todosByDate.get(todo.dueDate)?.push(todo);
-    else todosByDate.set(todo.dueDate, [todo]);
+    else addToGroup(todosByDate, todo.dueDate, todo);
   }
   const days = [...todosByDate].map(([date, dayTodos]) => ({ date, todos: dayTodos }));
   return { days: days.sort((a, b) => (a.date < b.date ? -1 : 1)), later, noDate };

@@ -1,3 +1,4 @@
+import { addToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import { isLive, type Records, type Subtask } from './records';
 
@@ -6,10 +7,7 @@ const NO_SUBTASKS: readonly Subtask[] = [];
 const getSubtasksByTodoId = memoizeByIdentity((table: Records['subtasks']) => {
   const subtasksByTodoId = new Map<string, Subtask[]>();
   for (const subtask of table.values()) {
-    if (!isLive(subtask)) continue;
-    const siblings = subtasksByTodoId.get(subtask.todoId);
-    if (siblings) siblings.push(subtask);
-    else subtasksByTodoId.set(subtask.todoId, [subtask]);
+    if (isLive(subtask)) addToGroup(subtasksByTodoId, subtask.todoId, subtask);
   }
   return subtasksByTodoId;
 });

@@ -53,7 +53,7 @@ export function createFakeCloud(): FakeCloud {
     let mode: FakeSyncMode = 'online';
     let accountId = DEFAULT_ACCOUNT_ID;
 
-    function call<Result>(method: SyncMethod, handleRequest: () => Result): Promise<Result> {
+    function performCall<Result>(method: SyncMethod, handleRequest: () => Result): Promise<Result> {
       return syncStore.interceptCall(method, () => {
         const errorCode = ERROR_CODE_BY_MODE[mode];
         if (errorCode) throw new SyncError(errorCode, mode === 'refuse' ? syncStore.retryAfterMs : null);
@@ -72,17 +72,18 @@ export function createFakeCloud(): FakeCloud {
       retryAfterMs: null,
       interceptCall: async (_method, sendRequest) => sendRequest(),
       subscribe: events.subscribe,
-      getAccountId: () => call('getAccountId', () => accountId),
-      createZone: () => call('createZone', () => void zones.set(accountId, zones.get(accountId) ?? createFakeZone())),
-      fetchChanges: (token, limit) => call('fetchChanges', () => getZone(accountId).fetchChanges(token, limit)),
+      getAccountId: () => performCall('getAccountId', () => accountId),
+      createZone: () =>
+        performCall('createZone', () => void zones.set(accountId, zones.get(accountId) ?? createFakeZone())),
+      fetchChanges: (token, limit) => performCall('fetchChanges', () => getZone(accountId).fetchChanges(token, limit)),
       saveRecords: (requests) =>
-        call('saveRecords', () => {
+        performCall('saveRecords', () => {
           const result = getZone(accountId).saveRecords(requests);
           if (result.savedIds.length > 0) pushes.emit({ accountId, sender: syncStore });
           return result;
         }),
       deleteRecords: (ids) =>
-        call('deleteRecords', () => {
+        performCall('deleteRecords', () => {
           getZone(accountId).deleteRecords(ids);
           pushes.emit({ accountId, sender: syncStore });
         }),

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { getMoment } from '@/domain/clock';
 import { setTodoCompleted } from '@/domain/completion';
+import type { Todo } from '@/domain/records';
 import { addTodo, editTodo, type TodoEdit, type TodoInput } from '@/domain/todos';
 import type { NotificationPermission } from '@/services/reminders/notifier';
 import { createReminderService, RECONCILE_DELAY_MS } from '@/services/reminders/reminder-service';
@@ -12,7 +13,12 @@ import { createFakeAppGroup } from '../fakes/fake-app-group';
 import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeLifecycle } from '../fakes/fake-lifecycle';
 import { createFakeStorage } from '../fakes/fake-storage';
-import { createTodoInput } from './records';
+import { createTodo, createTodoInput } from './records';
+
+/** By default the to-do is due tomorrow at 15:00. */
+export function createTimedTodo(fields: Partial<Todo> = {}): Todo {
+  return createTodo({ dueDate: '2027-01-12', dueTime: '15:00', ...fields });
+}
 
 /** Needs fake timers. */
 export async function waitForReconciliation() {

@@ -3,9 +3,12 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/calendar';
 import type { Changes } from '@/domain/changes';
 import { getMoment } from '@/domain/clock';
 import { setTodoCompleted } from '@/domain/completion';
+import { addSubtask } from '@/domain/detail/subtasks';
 import { isLive } from '@/domain/records';
 import { getSubtasks } from '@/domain/subtask-index';
 import { addTodo, deleteTodo, editTodo, type TodoEdit, type TodoInput } from '@/domain/todos';
+import { mergeEntries } from '@/domain/widgets/merge-queue';
+import { createCompletionEntry } from '@/domain/widgets/queue-entry';
 import { openStore } from '@/services/store/store';
 import { createSyncService } from '@/services/sync/sync-service';
 import { SyncError } from '@/services/sync/sync-store';
@@ -13,7 +16,7 @@ import { createFakeClock } from '../fakes/fake-clock';
 import { createFakeCloud, type FakeSyncStore, type SyncMethod } from '../fakes/fake-cloud';
 import { createFakeLifecycle } from '../fakes/fake-lifecycle';
 import { createFakeStorage } from '../fakes/fake-storage';
-import { createSubtask, createTodoInput } from './records';
+import { createTodoInput } from './records';
 
 export type Device = Awaited<ReturnType<typeof launchDevice>>;
 
@@ -50,10 +53,8 @@ export async function launchDevice(syncStore: FakeSyncStore, clock = createFakeC
       commitChanges(addTodo(getRecords(), todoId, createTodoInput({ title, ...fields }), clock.getInstant()));
       return todoId;
     },
-    addSubtask(todoId: string, title: string) {
-      const fields = { title, sortIndex: getRecords().subtasks.size, updatedAt: clock.getInstant() };
-      commitChanges({ subtasks: [createSubtask(getRecords().todos.get(todoId)!, fields)] });
-    },
+    addSubtask: (todoId: string, title: string) =>
+      commitChanges(addSubtask(getRecords(), todoId, title, clock.getInstant())),
     editTodo: (todoId: string, edit: TodoEdit) =>
       commitChanges(editTodo(getRecords(), todoId, edit, clock.getInstant())),
     deleteTodo: (todoId: string) => commitChanges(deleteTodo(getRecords(), todoId, clock.getInstant())),
@@ -61,8 +62,8 @@ export async function launchDevice(syncStore: FakeSyncStore, clock = createFakeC
       commitChanges(setTodoCompleted(getRecords(), todoId, isCompleted, getMoment(clock))),
     /** Commits what the widget service does for a tap. */
     mergeTap(todoId: string, isCompleted: boolean) {
-      const changes = setTodoCompleted(getRecords(), todoId, isCompleted, getMoment(clock));
-      store.commit({ changes, tappedTodoIds: new Set([todoId]) });
+      const ref = { todoId, dueDate: getRecords().todos.get(todoId)!.dueDate };
+      store.commit(mergeEntries(getRecords(), [createCompletionEntry(ref, isCompleted, getMoment(clock))], clock));
     },
   };
 }

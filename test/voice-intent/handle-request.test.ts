@@ -131,7 +131,7 @@ describe('the reminders', () => {
   it.each([
     ['denied', 'Reminders are off in system settings'],
     ['notDetermined', 'To allow reminders, set one in Hanjul'],
-  ])('give way to a warning when the permission is %s', (permission, warning) => {
+  ])('are replaced by a warning when the permission is %s', (permission, warning) => {
     expect(sendLine('report tomorrow 3pm', { permission })).toMatchObject({
       reminders: { scheduled: [] },
       confirmation: { warning },

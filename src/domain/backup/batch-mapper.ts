@@ -2,7 +2,7 @@ import type { ProgressListener } from './backup';
 
 export const BATCH_SIZE = 2000;
 
-export type BatchMapper = <Input, Output>(
+type BatchMapper = <Input, Output>(
   items: readonly Input[],
   mapItem: (item: Input, index: number) => Output,
 ) => Promise<Output[]>;

@@ -1,5 +1,6 @@
 import { buildChanges, getChangedRecords, type Changes } from '@/domain/changes';
 import type { Instant } from '@/domain/clock';
+import { pickParseSettings } from '@/domain/parse-options';
 import type { Entitlement } from '@/domain/pro';
 import { deleteRecord, editRecord, isLive, type BaseRecord, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
@@ -36,7 +37,7 @@ export function getReplaceChanges(records: Records, backup: Backup, now: Instant
 
 /** Returns the settings that Replace restores: never the sync settings, and the appearance only with Pro. */
 export function getRestoredSettings({ settings }: Backup, entitlement: Entitlement): Partial<Settings> {
-  const { accentIndex, iconVariant, parseLang, morningTime, eveningTime, untimedReminderTime, weekStart } = settings;
-  const typing = { parseLang, morningTime, eveningTime, untimedReminderTime, weekStart };
-  return entitlement.proUnlocked ? { ...typing, accentIndex, iconVariant } : typing;
+  const { accentIndex, iconVariant, untimedReminderTime } = settings;
+  const freeSettings = { ...pickParseSettings(settings), untimedReminderTime };
+  return entitlement.proUnlocked ? { ...freeSettings, accentIndex, iconVariant } : freeSettings;
 }

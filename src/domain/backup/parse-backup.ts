@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { parseJson } from '@/domain/json';
 import { isLive, RECORD_TYPES, type BaseRecord, type RecordType } from '@/domain/records';
 import { BACKUP_VERSION, type Backup, type ProgressListener } from './backup';
 import { BackupError, type RecordPosition } from './backup-error';
@@ -14,7 +15,7 @@ import { createBatchMapper } from './batch-mapper';
 
 /** Validates the text of a backup file. Rejects with a `BackupError` that names the first problem. */
 export async function parseBackup(text: string, onProgress: ProgressListener): Promise<Backup> {
-  const json = parseJson(text);
+  const json = parseBackupText(text);
   const header = backupHeaderSchema.safeParse(json);
   if (!header.success) throw new BackupError({ kind: 'notBackup' });
   if (header.data.version > BACKUP_VERSION) throw new BackupError({ kind: 'newerVersion' });
@@ -46,16 +47,14 @@ export async function parseBackup(text: string, onProgress: ProgressListener): P
   };
 }
 
-function parseJson(text: string): unknown {
+function parseBackupText(text: string): unknown {
   // `trimStart` also removes a byte order mark.
   const content = text.trimStart();
   if (content === '') throw new BackupError({ kind: 'empty' });
-  try {
-    return JSON.parse(content);
-  } catch {
-    const resemblesBackup = content.startsWith('{') || content.includes('"exportedAt"');
-    throw new BackupError({ kind: resemblesBackup ? 'damaged' : 'notBackup' });
-  }
+  const json = parseJson(content);
+  if (json !== undefined) return json;
+  const resemblesBackup = content.startsWith('{') || content.includes('"exportedAt"');
+  throw new BackupError({ kind: resemblesBackup ? 'damaged' : 'notBackup' });
 }
 
 function parseValue<T>(schema: z.ZodType<T>, input: unknown, record: RecordPosition | null): T {

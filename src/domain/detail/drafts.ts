@@ -9,7 +9,7 @@ import { addSubtask, renameSubtask } from './subtasks';
 import { applyDetailEdit } from './todo-edits';
 
 /** At four bytes for each character, notes stay well below CloudKit's 1 MB for a record. */
-export const MAX_NOTES_LENGTH = 100_000;
+const MAX_NOTES_LENGTH = 100_000;
 
 export type Field = { kind: 'title' | 'notes' | 'newSubtask' } | { kind: 'subtask'; subtaskId: string };
 

@@ -8,7 +8,7 @@ export function addSubtask(records: Records, todoId: string, title: string, now:
   const todo = findLiveTodo(records, todoId);
   if (!todo) return {};
   const lastSortIndex = getSubtasks(records.subtasks, todoId).at(-1)?.sortIndex ?? -1;
-  // `withdrawNextOccurrence` treats a subtask that is not newer than its to-do as an untouched copy.
+  // Also on a slow clock, the subtask must count as an edit of its occurrence: see `isUntouched`.
   const updatedAt = Math.max(now, todo.createdAt + 1);
   return {
     subtasks: [

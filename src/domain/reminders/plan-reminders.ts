@@ -1,5 +1,5 @@
-import { addDays, getTimeParts, MS_PER_MINUTE, toEpochDay, type LocalDate, type LocalTime } from '@/domain/calendar';
-import { getMoment, toInstant, type Clock } from '@/domain/clock';
+import { addDays, MS_PER_MINUTE, type LocalDate, type LocalTime } from '@/domain/calendar';
+import { getMoment, toInstant, toWallClockMs, type Clock } from '@/domain/clock';
 import { hasLaterOccurrence } from '@/domain/completion';
 import type { Formatter } from '@/domain/formatter';
 import { findRepeatRule, type Records, type Todo } from '@/domain/records';
@@ -46,8 +46,7 @@ export function planReminders(records: Records, context: PlanContext): Reminder[
 }
 
 function toWallClockMinute(date: LocalDate, time: LocalTime): number {
-  const { hour, minute } = getTimeParts(time);
-  return toEpochDay(date) * MINUTES_PER_DAY + hour * 60 + minute;
+  return toWallClockMs(date, time) / MS_PER_MINUTE;
 }
 
 /** Returns null if `todo` does not repeat, or if a later occurrence exists, which has reminders of its own. */

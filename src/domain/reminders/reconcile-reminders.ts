@@ -42,7 +42,7 @@ export function reconcileReminders(input: ReconcileInput): ReminderUpdate {
   };
 }
 
-/** Returns the calls that add `added` to `pending`. When the system's limit is reached, the latest reminders give way. */
+/** Returns the calls that add `added` to `pending`. Above `SYSTEM_REMINDER_LIMIT`, the latest are dropped. */
 export function addReminders(pending: readonly Reminder[], added: readonly Reminder[]): ReminderUpdate {
   const { kept, cancelledIds } = applySystemLimit(pending, [...pending, ...added]);
   return { cancelledIds, scheduled: kept.filter((reminder) => added.includes(reminder)) };

@@ -14,7 +14,7 @@ export function isRecent(instant: Instant | null, now: Instant): boolean {
   return instant !== null && now - instant < RECENT_MS;
 }
 
-/** Restarts the lifetime of a tombstone that waited long for its upload, so that other devices get to see it. */
+/** Restarts the lifetime of a tombstone that waited long for its upload, so that other devices can fetch it. */
 export function renewTombstone(record: BaseRecord, now: Instant): BaseRecord {
   return isLive(record) || isRecent(record.deletedAt, now) ? record : { ...record, deletedAt: now };
 }
@@ -35,10 +35,10 @@ export function findExpiredRecords(records: Records, isQueued: RecordPredicate, 
 }
 
 /**
- * Returns the records to remove, out of those that were purged from the cloud. The others go back to the cloud:
+ * Returns the records to remove, out of those that were purged from the cloud. The others are uploaded again:
  * - A change that waits for upload.
  * - A live record, if the device `hasFetchedRecently`. It would have seen the tombstone, so the purge raced an upload.
- * - The subtasks and the rule of a to-do that goes back.
+ * - The subtasks and the rule of a to-do that is uploaded again.
  */
 export function findObsoleteRecords(
   records: Records,

@@ -7,7 +7,7 @@ import type { TodoInput } from '@/domain/todos';
 import type { WidgetTag } from '@/domain/widgets/snapshot';
 import type { Confirmation } from './types';
 
-export type DatedInput = TodoInput & { date: LocalDate };
+type DatedInput = TodoInput & { date: LocalDate };
 
 export interface TextContext {
   t: TFunction<'voice'>;

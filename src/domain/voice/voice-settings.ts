@@ -1,3 +1,4 @@
+import { parseJson } from '@/domain/json';
 import { FREE_ENTITLEMENT } from '@/domain/pro';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { SNAPSHOT_VERSION, type WidgetSnapshot } from '@/domain/widgets/snapshot';
@@ -12,11 +13,7 @@ const DEFAULT_VOICE_SETTINGS: VoiceSettings = {
 };
 
 /** Returns the defaults for a snapshot that is missing, damaged or of another version, so that no add is lost. */
-export function readVoiceSettings(snapshotText = 'null'): VoiceSettings {
-  try {
-    const snapshot: WidgetSnapshot | null = JSON.parse(snapshotText);
-    return snapshot?.version === SNAPSHOT_VERSION ? snapshot : DEFAULT_VOICE_SETTINGS;
-  } catch {
-    return DEFAULT_VOICE_SETTINGS;
-  }
+export function readVoiceSettings(snapshotText = ''): VoiceSettings {
+  const snapshot = parseJson(snapshotText) as WidgetSnapshot | null | undefined;
+  return snapshot?.version === SNAPSHOT_VERSION ? snapshot : DEFAULT_VOICE_SETTINGS;
 }

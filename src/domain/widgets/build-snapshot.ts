@@ -1,7 +1,9 @@
 import { addDays, MS_PER_DAY, type LocalDate } from '@/domain/calendar';
-import type { Moment } from '@/domain/clock';
+import type { Instant, Moment } from '@/domain/clock';
 import { setTodoCompleted } from '@/domain/completion';
 import type { Formatter } from '@/domain/formatter';
+import { addToGroup } from '@/domain/groups';
+import { pickParseSettings } from '@/domain/parse-options';
 import { getEffectiveAccentIndex, needsPro, type Entitlement } from '@/domain/pro';
 import { findRepeatRule, isLive, type Records, type Tag, type Todo } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
@@ -28,7 +30,6 @@ interface SnapshotSource {
 /** Equal inputs give equal snapshots for as long as the date and the struck-through rows stay the same. */
 export function buildSnapshot(source: SnapshotSource, now: Moment, formatter: Formatter): WidgetSnapshot {
   const { records, settings, entitlement, mergedEntryNames } = source;
-  const { parseLang, morningTime, eveningTime, weekStart } = settings;
   const { open, completed } = partitionTodos(records.todos);
   const tagIndex = getTagIndex(records.tags);
   const duplicateTags = [...tagIndex.byId].filter(([id, representative]) => id !== representative.id);
@@ -81,7 +82,7 @@ export function buildSnapshot(source: SnapshotSource, now: Moment, formatter: Fo
     mergedEntryNames,
     proUnlocked: entitlement.proUnlocked,
     locale: formatter.locale,
-    parseSettings: { parseLang, morningTime, eveningTime, weekStart },
+    parseSettings: pickParseSettings(settings),
     untimedReminderTime: settings.untimedReminderTime,
   };
 }
@@ -89,17 +90,13 @@ export function buildSnapshot(source: SnapshotSource, now: Moment, formatter: Fo
 function groupTodosByTag(todos: readonly Todo[], tagIndex: TagIndex): Map<Tag, Todo[]> {
   const todosByTag = new Map<Tag, Todo[]>();
   for (const todo of todos) {
-    for (const tag of getTodoTags(tagIndex, todo)) {
-      const group = todosByTag.get(tag);
-      if (group) group.push(todo);
-      else todosByTag.set(tag, [todo]);
-    }
+    for (const tag of getTodoTags(tagIndex, todo)) addToGroup(todosByTag, tag, todo);
   }
   return todosByTag;
 }
 
 /** The most recently completed to-do comes first. */
-function getCompletedSince(todos: readonly Todo[], since: number): Todo[] {
+function getCompletedSince(todos: readonly Todo[], since: Instant): Todo[] {
   return todos
     .filter((todo) => (todo.completedAt ?? since) > since)
     .sort((a, b) => (b.completedAt ?? 0) - (a.completedAt ?? 0));

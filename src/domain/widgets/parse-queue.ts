@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '@/domain/json';
 import {
   idSchema,
   instantSchema,
@@ -56,12 +57,4 @@ export function parseQueue(files: readonly QueueFile[]): ParsedQueueFile[] {
       const entry = entrySchema.safeParse(value).data ?? null;
       return !entry && newerEntrySchema.safeParse(value).success ? [] : { name, entry };
     });
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }

@@ -1,5 +1,5 @@
-import { addDays, getTimeParts, type LocalDate } from '@/domain/calendar';
-import type { Moment } from '@/domain/clock';
+import { addDays, type LocalDate } from '@/domain/calendar';
+import { getMinuteOfDay, type Moment } from '@/domain/clock';
 import type { Formatter } from '@/domain/formatter';
 import type { Todo } from '@/domain/records';
 import { getNextOccurrence, type Repeat } from '@/domain/repeat';
@@ -9,7 +9,8 @@ import { SNAPSHOT_DAY_COUNT, type WidgetDate, type WidgetRow, type WidgetTag } f
 
 /** More than the widest widget can show. */
 const MAX_ROW_TITLE_LENGTH = 80;
-const MINUTES_PER_DAY = 24 * 60;
+/** Sorts an untimed to-do after every timed one. */
+const UNTIMED_SORT_MINUTE = getMinuteOfDay('23:59') + 1;
 
 type RowSource = Pick<Todo, 'id' | 'title' | 'dueDate' | 'dueTime' | 'completedAt' | 'sortIndex'> &
   Pick<WidgetRow, 'tagIds' | 'seriesId' | 'isWithdrawable'> & { repeat: Repeat | null };
@@ -66,9 +67,7 @@ export function createAddedRow(
 
 /** Within one date, gives the order of `compareTodos`. */
 function getSortKey({ dueTime, sortIndex }: RowSource): number[] {
-  if (dueTime === null) return [MINUTES_PER_DAY, sortIndex];
-  const { hour, minute } = getTimeParts(dueTime);
-  return [hour * 60 + minute, sortIndex];
+  return [dueTime === null ? UNTIMED_SORT_MINUTE : getMinuteOfDay(dueTime), sortIndex];
 }
 
 /** Ends with the first date after the snapshot's last date, which a tag widget shows as the upcoming occurrence. */

@@ -6,7 +6,7 @@ import type { Locale } from '@/domain/formatter';
 import type { ParseSettings } from '@/domain/parse-options';
 
 export const SNAPSHOT_VERSION = 1;
-/** The number of days after the day of the snapshot on which the widgets are still right. */
+/** The number of days after the day of the snapshot for which it stays valid. */
 export const SNAPSHOT_DAY_COUNT = 14;
 export const STRIKETHROUGH_DURATION_MS = MS_PER_HOUR;
 
@@ -18,7 +18,7 @@ export interface WidgetDate {
   monthDayLabel: string;
 }
 
-export interface WidgetTime {
+interface WidgetTime {
   /** 3:00 PM */
   label: string;
   /** 3:00 */

@@ -99,7 +99,7 @@ export function createBackupService({ store, clock, backupFiles, backupStorage }
       metadata: [createMetadataEntry(SAFETY_COPY, { key, createdAt: now })],
     });
     await store.flush();
-    // A copy that is left over only takes space, and the next Replace removes it.
+    // An obsolete copy only uses disk space, and the next Replace removes it.
     await removeOtherCopies(key).catch(() => undefined);
     return 'replaced';
   }
@@ -125,7 +125,7 @@ export function createBackupService({ store, clock, backupFiles, backupStorage }
   };
 }
 
-/** Lets the screen draw its progress before the next stretch of synchronous work. */
+/** Lets the screen draw its progress before the next synchronous batch. */
 function yieldToRenderer(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

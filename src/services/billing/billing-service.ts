@@ -2,7 +2,7 @@ import { findGrantedEntitlement, resolveEntitlement, type Transaction } from '@/
 import { getEffectiveIconVariant } from '@/domain/billing/icon-variant';
 import { PRO_PRODUCT_ID, PRODUCT_IDS } from '@/domain/billing/products';
 import type { IconVariant } from '@/domain/settings';
-import { createObservable, type Observable } from '@/services/emitter';
+import { createObservable, type Observable, type Unsubscribe } from '@/services/emitter';
 import type { BackgroundService } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
 import type { Store } from '@/services/store/store';
@@ -104,7 +104,7 @@ export function createBillingService({ store, billing, appIcon }: Dependencies):
     store.commit({ settings: { iconVariant } });
   }
 
-  function start(): () => void {
+  function start(): Unsubscribe {
     let lastIcon = getEffectiveIcon();
     const unsubscribeFromBilling = billing.subscribe((transaction) => void handleUpdate(transaction));
     const unsubscribeFromStore = store.subscribe(() => {

@@ -5,11 +5,11 @@ import { hasNewReminder } from '@/domain/reminders/new-reminder';
 import { planReminders } from '@/domain/reminders/plan-reminders';
 import { reconcileReminders } from '@/domain/reminders/reconcile-reminders';
 import { parseQueue } from '@/domain/widgets/parse-queue';
-import { createObservable, type Observable } from '@/services/emitter';
+import { createObservable, type Observable, type Unsubscribe } from '@/services/emitter';
 import type { BackgroundService, Lifecycle } from '@/services/lifecycle';
 import { createSerialTask } from '@/services/serial-task';
 import type { Store } from '@/services/store/store';
-import { getRecordKey } from '@/services/store/storage-format';
+import { isQueued, isTapped } from '@/services/store/sync-queue';
 import type { AppGroup } from '@/services/widgets/app-group';
 import { getUnmergedEntries } from '@/services/widgets/merged-entries';
 import type { NotificationPermission, Notifier } from './notifier';
@@ -40,12 +40,12 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastState = store.getState();
   /** The to-dos before the commits that wait for `timer`. */
-  let checkedTodos = lastState.records.todos;
+  let todosBeforeCommits = lastState.records.todos;
   let foregroundSince: Instant | null = null;
   /** The UTC offset at the last complete reconciliation. */
   let scheduledUtcOffset: number | null = null;
 
-  const reconcile = createSerialTask(async () => {
+  const reconcileNotifications = createSerialTask(async () => {
     permission.setValue(await notifier.getPermission());
     // A voice add is queued before its reminder is scheduled, and stored before it leaves the queue. Reading in this
     // order therefore finds the to-do of every pending reminder in the queue or in the store.
@@ -74,8 +74,8 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
   });
 
   function refresh(): Promise<void> {
-    // Each run compares the plan with what the system holds, so the next run repairs a failed one.
-    return reconcile().catch((error) => console.warn('The reminders were not reconciled.', error));
+    // Each run compares the plan with what the system holds, so the next run completes a failed one.
+    return reconcileNotifications().catch((error) => console.warn('The reminders were not reconciled.', error));
   }
 
   async function requestPermission(): Promise<void> {
@@ -85,18 +85,17 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
 
   /** False for a pulled record and for a merged tap. */
   function isLocalEdit({ id }: Todo): boolean {
-    const entry = store.getSyncQueue().get(getRecordKey({ type: 'todos', id }));
-    return entry !== undefined && entry.updatedAtBeforeTap === undefined;
+    return isQueued(store, 'todos', id) && !isTapped(store, id);
   }
 
-  function handleTimeout(): void {
+  function flushCommits(): void {
     const { todos } = store.getState().records;
     const needsPrompt =
       permission.getValue() === 'notDetermined' &&
       foregroundSince !== null &&
-      hasNewReminder(checkedTodos, todos, foregroundSince, isLocalEdit);
+      hasNewReminder(todosBeforeCommits, todos, foregroundSince, isLocalEdit);
     cancelTimer();
-    checkedTodos = todos;
+    todosBeforeCommits = todos;
     void (needsPrompt ? requestPermission() : refresh());
   }
 
@@ -112,16 +111,16 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
       state.records.repeatRules !== lastState.records.repeatRules ||
       state.settings.untimedReminderTime !== lastState.settings.untimedReminderTime;
     lastState = state;
-    if (isRelevant) timer ??= setTimeout(handleTimeout, RECONCILE_DELAY_MS);
+    if (isRelevant) timer ??= setTimeout(flushCommits, RECONCILE_DELAY_MS);
   }
 
   function handleLifecycle(state: 'foreground' | 'background'): void {
     foregroundSince = state === 'foreground' ? clock.getInstant() : null;
     // Timers stop while the app is suspended.
-    handleTimeout();
+    flushCommits();
   }
 
-  function start(): () => void {
+  function start(): Unsubscribe {
     foregroundSince = clock.getInstant();
     const subscriptions = [
       store.subscribe(handleCommit),

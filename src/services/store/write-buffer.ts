@@ -10,7 +10,7 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** Holds values until they are on disk. After a failed write they go out with the next one. */
+/** Holds values until they are on disk. The values of a failed write are included in the next one. */
 export interface WriteBuffer {
   setValue(key: string, value: unknown): void;
   removeValue(key: string): void;

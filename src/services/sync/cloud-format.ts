@@ -1,6 +1,7 @@
 // The records in the cloud. docs/sync.md describes them.
 import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
+import { parseJson } from '@/domain/json';
 import { repeatRuleSchema, subtaskSchema, tagSchema, todoSchema } from '@/domain/record-schemas';
 import type { BaseRecord, RecordByType, RecordType } from '@/domain/records';
 import type { CloudRecord } from './sync-store';
@@ -55,12 +56,4 @@ export function decodeRecord<Type extends RecordType>(type: Type, cloudRecord: C
 export function createZoneMarker(): CloudRecord {
   const payload = JSON.stringify({ generation: createUuid() });
   return { id: ZONE_MARKER_ID, type: 'ZoneMarker', updatedAt: 0, version: CLOUD_FORMAT_VERSION, payload };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -1,9 +1,10 @@
-import { buildChanges, createEmptyRecords, type MutableRecords } from '@/domain/changes';
+import { buildChanges, createEmptyRecords, type Changes, type MutableRecords } from '@/domain/changes';
 import { RECORD_TYPES, type RecordByType, type RecordType, type Subtask, type Todo } from '@/domain/records';
 import { isCloudVersionWinner, isCompletionDifferent, isSameVersion, mergeQueuedTodo } from '@/domain/sync/merge';
 import { isExpiredTombstone } from '@/domain/sync/purge';
+import { findQueueEntry, isQueued, isTapped } from '@/services/store/sync-queue';
 import { decodeRecord, isNewerFormat } from './cloud-format';
-import { findQueueEntry, isTapped, type SyncContext } from './sync-context';
+import type { SyncContext } from './sync-context';
 import { commitSyncState, getSyncState, type SyncState } from './sync-state';
 import type { CloudRecord } from './sync-store';
 
@@ -23,14 +24,14 @@ export function mergeCloudRecords(
 
   function mergeRecord<Type extends RecordType>(type: Type, cloud: RecordByType[Type]): void {
     const local = records[type].get(cloud.id);
-    const isQueued = findQueueEntry(store, type, cloud.id) !== undefined;
+    const isLocalQueued = isQueued(store, type, cloud.id);
     // Another device may have purged such a tombstone and then imported the record with an earlier `updatedAt`.
-    const isPurgeable = local !== undefined && !isQueued && isExpiredTombstone(local, now);
+    const isPurgeable = local !== undefined && !isLocalQueued && isExpiredTombstone(local, now);
     if (local && isSameVersion(local, cloud)) {
-      if (isQueued) synced[type].set(cloud.id, local);
+      if (isLocalQueued) synced[type].set(cloud.id, local);
     } else if (isPurgeable || isCloudVersionWinner(local, cloud)) {
       synced[type].set(cloud.id, cloud);
-    } else if (local && !isQueued) {
+    } else if (local && !isLocalQueued) {
       // Another device filled a re-created zone with an earlier version.
       queued[type].set(cloud.id, local);
     }
@@ -87,6 +88,6 @@ function getLowestSkippedVersion(cloudRecords: readonly CloudRecord[], previous:
   return versions.length === 0 ? previous : Math.min(previous ?? Infinity, ...versions);
 }
 
-function toChanges(records: MutableRecords) {
+function toChanges(records: MutableRecords): Changes {
   return buildChanges((type) => [...records[type].values()]);
 }

@@ -3,8 +3,11 @@ import { buildChanges } from '@/domain/changes';
 import { findExpiredRecords, findObsoleteRecords, isRecent, type RecordPredicate } from '@/domain/sync/purge';
 import type { RecordRef } from '@/services/store/state';
 import type { Store } from '@/services/store/store';
+import { isQueued } from '@/services/store/sync-queue';
+import { processInBatches } from './batches';
 import { getCloudId } from './cloud-format';
-import { findQueueEntry, findRecords, getRecordRefs, processInBatches, type SyncContext } from './sync-context';
+import { findRecords, getRecordRefs } from './record-refs';
+import type { SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
 
 /**
@@ -17,16 +20,20 @@ export async function resolveMissingRecords({ store, clock }: SyncContext): Prom
 
   const missingIdSet = new Set(missingIds);
   const isMissing: RecordPredicate = (type, { id }) => missingIdSet.has(getCloudId(type, id));
-  const isQueued = isQueuedIn(store);
   if (generation !== null && generation === fetchedGeneration) {
     const hasFetchedRecently = isRecent(fetchedAt, clock.getInstant());
-    const obsolete = findObsoleteRecords(store.getState().records, isMissing, isQueued, hasFetchedRecently);
+    const obsolete = findObsoleteRecords(
+      store.getState().records,
+      isMissing,
+      createQueuePredicate(store),
+      hasFetchedRecently,
+    );
     store.commit({ purgedRecords: getRecordRefs(obsolete) });
   }
   await store.flush();
 
   const { records } = store.getState();
-  const needsQueueing: RecordPredicate = (type, record) => !isQueued(type, record) && isMissing(type, record);
+  const needsQueueing: RecordPredicate = (type, record) => !isQueued(store, type, record.id) && isMissing(type, record);
   const refs = getRecordRefs(
     buildChanges((type) => [...records[type].values()].filter((record) => needsQueueing(type, record))),
   );
@@ -36,7 +43,7 @@ export async function resolveMissingRecords({ store, clock }: SyncContext): Prom
 
 export async function purgeExpiredRecords(context: SyncContext): Promise<void> {
   const { store, clock, sendRequest } = context;
-  const expired = findExpiredRecords(store.getState().records, isQueuedIn(store), clock.getInstant());
+  const expired = findExpiredRecords(store.getState().records, createQueuePredicate(store), clock.getInstant());
   // To-dos go last: after an interruption, their tombstones still lead to the remaining subtasks.
   const cloudIds = getRecordRefs(expired)
     .reverse()
@@ -49,14 +56,14 @@ export async function purgeExpiredRecords(context: SyncContext): Promise<void> {
   await resolveMissingRecords(context);
 }
 
-function isQueuedIn(store: Store): RecordPredicate {
-  return (type, { id }) => findQueueEntry(store, type, id) !== undefined;
+function createQueuePredicate(store: Store): RecordPredicate {
+  return (type, { id }) => isQueued(store, type, id);
 }
 
 /** Skips a record that entered the queue since `refs` was listed, because its entry may mark a tap. */
 async function queueRecords(store: Store, refs: RecordRef[]): Promise<void> {
   const { records } = store.getState();
-  const unqueuedRefs = refs.filter(({ type, id }) => !findQueueEntry(store, type, id));
+  const unqueuedRefs = refs.filter(({ type, id }) => !isQueued(store, type, id));
   store.commit({ changes: buildChanges((type) => findRecords(records, type, unqueuedRefs)) });
   await store.flush();
 }

@@ -2,10 +2,12 @@ import { createDraft } from '@/domain/changes';
 import { RECORD_TYPES } from '@/domain/records';
 import { rebuildNextOccurrence, reconcileNextOccurrence } from '@/domain/sync/occurrences';
 import type { Store } from '@/services/store/store';
+import { isTapped } from '@/services/store/sync-queue';
+import { BATCH_SIZE, processInBatches } from './batches';
 import { getCloudId, ZONE_MARKER_ID } from './cloud-format';
 import { mergeCloudRecords } from './merge-cloud-records';
 import { resolveMissingRecords } from './missing-records';
-import { BATCH_SIZE, isTapped, processInBatches, type SyncContext } from './sync-context';
+import type { SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
 import type { ChangePage } from './sync-store';
 

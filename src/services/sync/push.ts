@@ -3,9 +3,11 @@ import type { Instant } from '@/domain/clock';
 import { editRecord, type BaseRecord, type RecordType } from '@/domain/records';
 import { renewTombstone } from '@/domain/sync/purge';
 import type { SyncQueueEntry } from '@/services/store/state';
+import { processInBatches } from './batches';
 import { createZoneMarker, decodeRecord, encodeRecord, getCloudId, isNewerFormat } from './cloud-format';
 import { mergeCloudRecords } from './merge-cloud-records';
-import { findRecords, processInBatches, type SyncContext } from './sync-context';
+import { findRecords } from './record-refs';
+import type { SyncContext } from './sync-context';
 import { commitSyncState, getSyncState } from './sync-state';
 import { SyncError, type SaveRequest, type SaveResult } from './sync-store';
 
@@ -16,7 +18,7 @@ interface Upload extends SyncQueueEntry {
   record: BaseRecord;
 }
 
-export interface PushResult {
+interface PushResult {
   /** Whether another device wrote one of the records after the last fetch. */
   hasConflicts: boolean;
   /** Whether the server refused a record for a reason other than a conflict. */

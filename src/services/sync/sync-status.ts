@@ -3,7 +3,7 @@ import { SyncError } from './sync-store';
 
 export type SyncStatus = SyncOutcome | 'off' | 'syncing' | 'waiting' | 'signedOut' | 'storageFull';
 
-export type ConfirmationStatus = 'accountChanged' | 'cloudDataDeleted';
+type ConfirmationStatus = 'accountChanged' | 'cloudDataDeleted';
 export type ActionStatus = ConfirmationStatus | 'signedOut' | 'storageFull' | 'updateRequired';
 
 /** Whether sync is paused until the user confirms an upload. */

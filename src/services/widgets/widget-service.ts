@@ -10,7 +10,7 @@ import type { Store } from '@/services/store/store';
 import type { AppGroup } from './app-group';
 import { getUnmergedEntries, MERGED_ENTRY_NAMES } from './merged-entries';
 
-/** Keeps the snapshot's build off the frames that follow a tap, and gives a burst of changes one write. */
+/** Defers the snapshot's build past the animation of a tap, and combines a burst of changes into one write. */
 export const SNAPSHOT_DELAY_MS = 400;
 
 export interface WidgetService extends BackgroundService {

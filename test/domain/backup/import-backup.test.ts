@@ -37,7 +37,7 @@ describe('getMergeChanges', () => {
     ['adds a record that the device lacks', [], [todo], [todo]],
     ['takes a newer record from the file', [todo], [editedTodo], [editedTodo]],
     ['keeps a newer record on the device', [editedTodo], [todo], []],
-    ['leaves an equal record alone', [todo], [todo], []],
+    ['does not change an equal record', [todo], [todo], []],
     ['deletes nothing', [todo], [], []],
     [
       'restores a deleted record with a new stamp',
@@ -63,7 +63,7 @@ describe('getReplaceChanges', () => {
     ['stamps a record that the device lacks', [], [todo], [{ ...todo, updatedAt: NOW }]],
     ['overwrites a newer record', [editedTodo], [todo], [{ ...todo, updatedAt: NOW }]],
     ['tombstones a record that the file lacks', [todo], [], [deleteRecord(todo, NOW)]],
-    ['leaves a tombstone alone', [deleteRecord(todo, EDITED_AT)], [], []],
+    ['does not change a tombstone', [deleteRecord(todo, EDITED_AT)], [], []],
   ])('%s', (_, deviceTodos, fileTodos, expected) => {
     const changes = getReplaceChanges(createRecords({ todos: deviceTodos }), createBackupOf({ todos: fileTodos }), NOW);
 
@@ -72,7 +72,7 @@ describe('getReplaceChanges', () => {
 });
 
 describe('getRestoredSettings', () => {
-  const typing = {
+  const freeSettings = {
     parseLang: 'ko',
     morningTime: '07:00',
     eveningTime: '21:00',
@@ -80,15 +80,19 @@ describe('getRestoredSettings', () => {
     weekStart: 0,
   } as const;
   const appearance = { accentIndex: 4, iconVariant: 'dark' } as const;
-  const backup = createBackup(createRecords(), { ...typing, ...appearance, syncEnabled: false, lastSyncAt: NOW }, NOW);
+  const backup = createBackup(
+    createRecords(),
+    { ...freeSettings, ...appearance, syncEnabled: false, lastSyncAt: NOW },
+    NOW,
+  );
 
   it('restores neither sync nor appearance without Pro', () => {
-    expect(getRestoredSettings(backup, FREE_ENTITLEMENT)).toEqual(typing);
+    expect(getRestoredSettings(backup, FREE_ENTITLEMENT)).toEqual(freeSettings);
   });
 
   it('restores the appearance with Pro', () => {
     const entitlement = { proUnlocked: true, source: 'purchase', transactionId: '1' } as const;
 
-    expect(getRestoredSettings(backup, entitlement)).toEqual({ ...typing, ...appearance });
+    expect(getRestoredSettings(backup, entitlement)).toEqual({ ...freeSettings, ...appearance });
   });
 });

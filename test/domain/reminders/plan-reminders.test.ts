@@ -8,23 +8,23 @@ import { createFormatter } from '@/shared/i18n/create-formatter';
 import { createI18n } from '@/shared/i18n/i18n';
 import { createFakeClock } from '../../fakes/fake-clock';
 import { CREATED_AT, createRecords, createRepeatRule, createTodo } from '../../support/records';
+import { createTimedTodo } from '../../support/reminders';
 
 const english = createFormatter(createI18n('en'), { language: 'en', uses24HourClock: false });
 const korean = createFormatter(createI18n('ko'), { language: 'ko', uses24HourClock: false });
 
-function plan(changes, context = {}) {
+function planFromChanges(changes, context = {}) {
   const defaults = { clock: createFakeClock(), formatter: english, untimedReminderTime: '09:00' };
   return planReminders(createRecords(changes), { ...defaults, ...context });
 }
 
 const getFireTimes = (reminders) => reminders.map(({ fireDate, fireTime }) => `${fireDate} ${fireTime}`);
-const createTimedTodo = (fields = {}) => createTodo({ dueDate: '2027-01-12', dueTime: '15:00', ...fields });
 
 describe('one to-do', () => {
   it('has a reminder at its due time by default', () => {
     const todo = createTimedTodo({ title: 'report' });
 
-    expect(plan({ todos: [todo] })).toEqual([
+    expect(planFromChanges({ todos: [todo] })).toEqual([
       {
         id: `${todo.id}:2027-01-12`,
         todoId: todo.id,
@@ -48,7 +48,7 @@ describe('one to-do', () => {
   ])('due at %s with an offset of %i minutes fires at %s', (dueTime, reminderOffsetMin, expected) => {
     const todos = [createTodo({ dueDate: '2027-01-13', dueTime, reminderOffsetMin })];
 
-    expect(getFireTimes(plan({ todos }, { untimedReminderTime: '08:30' }))).toEqual([expected]);
+    expect(getFireTimes(planFromChanges({ todos }, { untimedReminderTime: '08:30' }))).toEqual([expected]);
   });
 
   it.each([
@@ -58,7 +58,7 @@ describe('one to-do', () => {
   ])('words its due date from the day on which it fires (%#)', (formatter, dueTime, expected) => {
     const todos = [createTodo({ dueDate: '2027-01-20', dueTime, reminderOffsetMin: 1440 })];
 
-    expect(plan({ todos }, { formatter })[0]?.body).toBe(expected);
+    expect(planFromChanges({ todos }, { formatter })[0]?.body).toBe(expected);
   });
 
   it.each([
@@ -66,7 +66,7 @@ describe('one to-do', () => {
     ['deleted', { deletedAt: CREATED_AT }],
     ['past its fire time', { dueDate: '2027-01-11', dueTime: '09:59' }],
   ])('has no reminder when it is %s', (_, fields) => {
-    expect(plan({ todos: [createTimedTodo(fields)] })).toEqual([]);
+    expect(planFromChanges({ todos: [createTimedTodo(fields)] })).toEqual([]);
   });
 });
 
@@ -74,7 +74,7 @@ describe('a repeating to-do', () => {
   function planSeries(repeat, fields, otherTodos = () => []) {
     const rule = createRepeatRule(repeat);
     const todo = createTimedTodo({ repeatRuleId: rule.id, ...fields });
-    return { todo, reminders: plan({ todos: [todo, ...otherTodos(todo)], repeatRules: [rule] }) };
+    return { todo, reminders: planFromChanges({ todos: [todo, ...otherTodos(todo)], repeatRules: [rule] }) };
   }
 
   it('has a reminder for each next occurrence, identified by its own id and the date', () => {
@@ -120,11 +120,11 @@ describe('daylight saving time', () => {
     const clock = createFakeClock({ timeZone: 'America/New_York' });
     const todos = [createTodo({ dueDate: '2027-03-14', dueTime, reminderOffsetMin })];
 
-    expect(getFireTimes(plan({ todos }, { clock }))).toEqual([expected]);
+    expect(getFireTimes(planFromChanges({ todos }, { clock }))).toEqual([expected]);
   });
 });
 
-it('returns the earliest of all the reminders that each to-do has alone', () => {
+it('returns the earliest of all the reminders that are planned for each to-do separately', () => {
   const rule = createRepeatRule({ kind: 'everyNDays', interval: 3 });
   const todoArbitrary = fc
     .record({
@@ -137,9 +137,11 @@ it('returns the earliest of all the reminders that each to-do has alone', () => 
 
   fc.assert(
     fc.property(fc.array(todoArbitrary, { maxLength: 20, size: 'max' }), (todos) => {
-      const all = todos.flatMap((todo) => plan({ todos: [todo], repeatRules: [rule] })).sort(compareFireTimes);
+      const all = todos
+        .flatMap((todo) => planFromChanges({ todos: [todo], repeatRules: [rule] }))
+        .sort(compareFireTimes);
 
-      expect(getFireTimes(plan({ todos, repeatRules: [rule] }))).toEqual(
+      expect(getFireTimes(planFromChanges({ todos, repeatRules: [rule] }))).toEqual(
         getFireTimes(all.slice(0, MAX_PLANNED_REMINDERS)),
       );
     }),

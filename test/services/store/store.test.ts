@@ -75,7 +75,7 @@ describe('a failed write', () => {
     expect(store.hasWriteFailed.getValue()).toBe(true);
   });
 
-  it('goes out with the next write', async () => {
+  it('is included in the next write', async () => {
     const { storage, store } = await createFailedStore();
 
     store.commit({ settings: { weekStart: 0 } });

@@ -1,10 +1,11 @@
 import { editRecord, findRepeatRule } from '@/domain/records';
+import { createSubtask } from '../../support/records';
 import { launchTwoDevices, runDuringCall, syncDevices } from '../../support/sync';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-/** The phone has deleted a repeating to-do with a subtask, and the tablet has not heard of it. */
+/** The phone has deleted a repeating to-do with a subtask, and the tablet has not pulled the tombstone. */
 async function launchWithDeletedTodo() {
   const devices = await launchTwoDevices();
   const { phone, tablet, cloud } = devices;
@@ -87,7 +88,7 @@ it('keeps an edit that is uploaded just before the other device purges the to-do
 
 it('keeps the queued subtask of a deleted to-do through a full fetch', async () => {
   const { phone, cloud, todoId } = await launchWithDeletedTodo();
-  phone.addSubtask(todoId, 'Not uploaded');
+  phone.commitChanges({ subtasks: [createSubtask(phone.getTodo(todoId)!, { title: 'Not uploaded', sortIndex: 1 })] });
   cloud.getZone().expireTokens();
   await phone.runSync();
   expect(phone.getSubtaskTitles(todoId)).toEqual(['Step', 'Not uploaded']);

@@ -20,7 +20,7 @@ async function launchStartedDevices() {
 }
 
 describe('triggers', () => {
-  it('uploads a burst of edits once, and the push brings them to the other device', async () => {
+  it('uploads a burst of edits once, and the silent push makes the other device fetch them', async () => {
     const { phone, tablet, advanceTime } = await launchStartedDevices();
     const calls = recordCalls(phone.syncStore);
     phone.addTodo('First');
@@ -179,7 +179,7 @@ describe('status', () => {
   });
 });
 
-describe('the switch', () => {
+describe('setEnabled', () => {
   it('makes no call while sync is off', async () => {
     const { phone, tablet, advanceTime } = await launchStartedDevices();
     phone.service.setEnabled(false);

@@ -40,13 +40,13 @@ it.each(Object.entries(SCENARIOS))('writes and shows the scenario %s as its fixt
 });
 
 it('has the colours of the palette fixture', () => {
-  const pair = (light: string, dark: string) => `${light} ${dark}`;
+  const formatColorPair = (light: string, dark: string) => `${light} ${dark}`;
   const surfaceNames = ['background', 'control', 'text', 'secondaryText', 'danger'] as const;
 
   expectFixture('palette', {
-    surfaces: surfaceNames.map((name) => pair(SURFACES.light[name], SURFACES.dark[name])),
-    accentFills: ACCENTS.map(({ light, dark }) => pair(light.fill, dark.fill)),
-    accentTexts: ACCENTS.map(({ light, dark }) => pair(light.text, dark.text)),
+    surfaces: surfaceNames.map((name) => formatColorPair(SURFACES.light[name], SURFACES.dark[name])),
+    accentFills: ACCENTS.map(({ light, dark }) => formatColorPair(light.fill, dark.fill)),
+    accentTexts: ACCENTS.map(({ light, dark }) => formatColorPair(light.text, dark.text)),
   });
 });
 

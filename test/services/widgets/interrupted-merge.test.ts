@@ -28,7 +28,7 @@ beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => void jest.restoreAllMocks());
 
 describe.each(MERGE_STEPS)('a merge that stops before %s', (step) => {
-  it('leaves the widget right', async () => {
+  it('keeps both entries visible in the widget', async () => {
     const { device } = await interruptMerge(step);
 
     expect(device.getLines()).toEqual(['[x] Stretch', 'Milk']);

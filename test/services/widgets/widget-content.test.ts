@@ -136,7 +136,7 @@ describe('the snapshot of 3,000 open to-dos', () => {
     createTodo({ title: '긴'.repeat(500), dueDate: addDays(TODAY, (index % 30) - 10), tagIds: [work.id] }),
   );
 
-  it('has right counts on every day', async () => {
+  it('has exact counts on every day', async () => {
     const device = await createWidgetDevice({ todos, tags: [work] }, { entitlement: PRO });
     device.tapItem(0);
 

@@ -14,7 +14,7 @@ interface Edit {
   type: RecordType;
   record: BaseRecord;
   /** Whether some device edited the record without having the latest earlier edit. */
-  isOpposed: boolean;
+  hasConflict: boolean;
   /** What the user has set in this and the earlier edits of the record. A tap sets only the completion. */
   scope: 'nothing' | 'completion' | 'record';
 }
@@ -41,22 +41,23 @@ export function createEditLog(initialRecords: Records) {
           if (previous === record) continue;
           const lastEdit = lastEdits.get(record.id);
           const hasLatestVersion = isDeepStrictEqual(previous, lastEdit?.record ?? initialRecords[type].get(record.id));
-          const isOpposed = !hasLatestVersion || lastEdit?.isOpposed === true;
+          const hasConflict = !hasLatestVersion || lastEdit?.hasConflict === true;
           const userScope = isTap && lastEdit?.scope !== 'record' ? 'completion' : 'record';
           const scope = isDerivedRecord(after, type, record, previous) ? 'nothing' : userScope;
-          lastEdits.set(record.id, { type, record, isOpposed, scope });
+          lastEdits.set(record.id, { type, record, hasConflict, scope });
         }
       }
     },
     logTombstones(records: Records) {
       for (const todo of records.todos.values()) if (!isLive(todo)) deletedTodoIds.add(todo.id);
     },
-    getUnopposedEdits(canPurge: boolean) {
+    getConflictFreeEdits(canPurge: boolean) {
       // The subtasks of a deleted to-do go with its purge, and those of a deleted occurrence with its re-creation.
-      const isOpposedByDeletion = ({ todoId }: Subtask) =>
+      const conflictsWithDeletion = ({ todoId }: Subtask) =>
         deletedTodoIds.has(todoId) && (canPurge || getUuidVersion(todoId) === 5);
       return [...lastEdits.values()].filter(
-        ({ record, isOpposed, scope }) => !isOpposed && scope !== 'nothing' && !isOpposedByDeletion(record as Subtask),
+        ({ record, hasConflict, scope }) =>
+          !hasConflict && scope !== 'nothing' && !conflictsWithDeletion(record as Subtask),
       );
     },
   };

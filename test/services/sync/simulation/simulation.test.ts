@@ -2,7 +2,7 @@ import { getNextOccurrenceId, hasLaterOccurrence, isUntouched, isWithdrawn } fro
 import { findRepeatRule, isLive, type BaseRecord } from '@/domain/records';
 import { getTagKey } from '@/domain/tag-name';
 import { getTagIndex } from '@/domain/tags';
-import { createWorld, type Round } from './world';
+import { createSimulation, type Round } from './simulation';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 0);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 40);
@@ -24,12 +24,12 @@ function getContent(record: BaseRecord & { completedAt?: number | null }) {
   return { ...record, ...timestamps, isCompleted: Boolean(record.completedAt), isDeleted: !isLive(record) };
 }
 
-function expectNoLostEdit({ devices, edits, hasSkippedWeeks, wasZoneReplaced }: Round) {
+function expectNoLostEdit({ devices, edits, hasSkippedPastPurge, wasZoneReplaced }: Round) {
   const records = devices[0]!.getRecords();
   for (const { type, record, scope } of edits) {
     const current = records[type].get(record.id);
     // A new zone cannot tell a purged record from one that it never had.
-    const isPurgeable = hasSkippedWeeks && !isLive(record);
+    const isPurgeable = hasSkippedPastPurge && !isLive(record);
     if (isPurgeable && (current === undefined || wasZoneReplaced)) continue;
     const { isCompleted, isDeleted, ...fields } = getContent(record);
     expect(current ? getContent(current) : {}).toMatchObject({
@@ -41,38 +41,38 @@ function expectNoLostEdit({ devices, edits, hasSkippedWeeks, wasZoneReplaced }: 
   }
 }
 
-function expectNoDoubledTag({ devices }: Round) {
+function expectNoDuplicateTag({ devices }: Round) {
   const keys = getTagIndex(devices[0]!.getRecords().tags).tags.map(({ name }) => getTagKey(name));
   expect(keys).toEqual([...new Set(keys)]);
 }
 
-function expectOneNextOccurrence({ devices, hasSkippedWeeks, subtaskEditTodoIds }: Round) {
+function expectOneNextOccurrence({ devices, hasSkippedPastPurge, subtaskEditTodoIds }: Round) {
   const records = devices[0]!.getRecords();
   const faults = [...records.todos.values()].filter(isLive).flatMap((source) => {
     const next = records.todos.get(getNextOccurrenceId(source.id));
-    // The purge of a deleted subtask makes an occurrence that was rightly kept look untouched.
-    const mayBeKept = hasSkippedWeeks && subtaskEditTodoIds.has(next?.id);
-    const isDoubled = source.completedAt === null && next && isLive(next) && isUntouched(records, next) && !mayBeKept;
-    const isNextAbsent = next ? isWithdrawn(next) && !hasLaterOccurrence(records, next) : !hasSkippedWeeks;
+    // The purge of a deleted subtask makes an occurrence that was correctly kept look untouched.
+    const mayBeKept = hasSkippedPastPurge && subtaskEditTodoIds.has(next?.id);
+    const isDuplicate = source.completedAt === null && next && isLive(next) && isUntouched(records, next) && !mayBeKept;
+    const isNextAbsent = next ? isWithdrawn(next) && !hasLaterOccurrence(records, next) : !hasSkippedPastPurge;
     const isEnded = source.completedAt !== null && findRepeatRule(records, source) && isNextAbsent;
-    return isDoubled || isEnded ? [{ fault: isDoubled ? 'doubled' : 'ended', source, next }] : [];
+    return isDuplicate || isEnded ? [{ fault: isDuplicate ? 'duplicate' : 'ended', source, next }] : [];
   });
   expect(faults).toEqual([]);
 }
 
 it.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))('seed %i', async (seed) => {
   const trace: string[] = [];
-  const world = await createWorld(seed, trace);
+  const simulation = await createSimulation(seed, trace);
   try {
     for (let index = 0; index < ROUND_COUNT; index++) {
-      const round = await world.runRound();
+      const round = await simulation.runRound();
       expectEqualDevices(round);
       expectNoLostEdit(round);
-      expectNoDoubledTag(round);
+      expectNoDuplicateTag(round);
       expectOneNextOccurrence(round);
     }
   } finally {
-    world.stopDevices();
+    simulation.stopDevices();
     if (SEED_COUNT === 1) console.log(trace.join('\n'));
   }
 });

@@ -1,4 +1,5 @@
-import { deleteRecord, editRecord, isLive } from '@/domain/records';
+import { deleteSubtask, renameSubtask } from '@/domain/detail/subtasks';
+import { isLive } from '@/domain/records';
 import { deleteTag, editTag } from '@/domain/tags';
 import type { Device } from '../../../support/sync';
 import type { Random } from './random';
@@ -26,8 +27,8 @@ export function performUserAction(device: Device, random: Random, text: string) 
     tapWidget: () => todo && device.mergeTap(todo.id, isOpen),
     deleteTodo: () => todo && device.deleteTodo(todo.id),
     addSubtask: () => todo && device.addSubtask(todo.id, text),
-    editSubtask: () => subtask && device.commitChanges({ subtasks: [editRecord(subtask, { title: text }, now)] }),
-    deleteSubtask: () => subtask && device.commitChanges({ subtasks: [deleteRecord(subtask, now)] }),
+    editSubtask: () => subtask && device.commitChanges(renameSubtask(records, subtask.id, text, now)),
+    deleteSubtask: () => subtask && device.commitChanges(deleteSubtask(records, subtask.id, now)),
     renameTag: () => tag && device.commitChanges(editTag(records, tag.id, { name: tagName }, now)),
     deleteTag: () => tag && device.commitChanges(deleteTag(records, tag.id, now)),
   };

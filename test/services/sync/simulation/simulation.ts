@@ -9,10 +9,10 @@ import { performUserAction } from './user-actions';
 
 const STEP_COUNT = 60;
 
-export type Round = Awaited<ReturnType<Awaited<ReturnType<typeof createWorld>>['runRound']>>;
+export type Round = Awaited<ReturnType<Awaited<ReturnType<typeof createSimulation>>['runRound']>>;
 
 /** Three started devices and one cloud. `trace` receives a line for each event. */
-export async function createWorld(seed: number, trace: string[]) {
+export async function createSimulation(seed: number, trace: string[]) {
   const random = createRandom(seed);
   const cloud = createFakeCloud();
   const syncStores = [cloud.createSyncStore(), cloud.createSyncStore(), cloud.createSyncStore()];
@@ -23,7 +23,7 @@ export async function createWorld(seed: number, trace: string[]) {
   if (random.getBoolean(0.3)) devices[2]!.clock.advanceTime(-MS_PER_DAY);
   const advanceClocks = (durationMs: number) => devices.forEach(({ clock }) => clock.advanceTime(durationMs));
   const subtaskEditTodoIds = new Set<string | undefined>();
-  let hasSkippedWeeks = false;
+  let hasSkippedPastPurge = false;
 
   function changeZone(change: (zone: ReturnType<typeof cloud.getZone>) => void) {
     try {
@@ -33,7 +33,7 @@ export async function createWorld(seed: number, trace: string[]) {
     }
   }
 
-  async function healNetwork() {
+  async function restoreNetwork() {
     for (const { syncStore, service } of devices) {
       syncStore.setMode('online');
       service.setEnabled(true);
@@ -47,7 +47,7 @@ export async function createWorld(seed: number, trace: string[]) {
     }
   }
 
-  /** Runs random steps from a state in which the devices are equal, then heals the network. */
+  /** Runs random steps from a state in which the devices are equal, then restores the network. */
   async function runRound() {
     const editLog = createEditLog(devices[0]!.getRecords());
     let wasZoneReplaced = false;
@@ -56,7 +56,7 @@ export async function createWorld(seed: number, trace: string[]) {
       const index = random.getInteger(devices.length);
       const device = devices[index]!;
       const steps = {
-        act() {
+        performAction() {
           const before = device.getRecords();
           const action = performUserAction(device, random, `text ${trace.length}`);
           trace.push(`  ${action.name} ${action.todoId}`);
@@ -80,10 +80,10 @@ export async function createWorld(seed: number, trace: string[]) {
             zone.maxRequestItemCount = 1 + random.getInteger(8);
           }),
         expireTokens: () => changeZone((zone) => zone.expireTokens()),
-        async skipWeeks() {
+        async skipPastPurge() {
           await network.deliverAllMessages();
           advanceClocks(35 * MS_PER_DAY);
-          hasSkippedWeeks = true;
+          hasSkippedPastPurge = true;
         },
         replaceZone() {
           wasZoneReplaced = true;
@@ -92,7 +92,7 @@ export async function createWorld(seed: number, trace: string[]) {
         },
       };
       const name = random.pickWeighted<keyof typeof steps>([
-        [70, 'act'],
+        [70, 'performAction'],
         [36, 'startSync'],
         [60, 'deliverMessages'],
         [12, 'setMode'],
@@ -100,7 +100,7 @@ export async function createWorld(seed: number, trace: string[]) {
         [8, 'relaunch'],
         [4, 'setLimits'],
         [2, 'expireTokens'],
-        [1, 'skipWeeks'],
+        [1, 'skipPastPurge'],
         [1, 'replaceZone'],
       ]);
       trace.push(`${index} ${name}`);
@@ -111,13 +111,13 @@ export async function createWorld(seed: number, trace: string[]) {
     }
 
     devices.forEach(({ getRecords }) => editLog.logTombstones(getRecords()));
-    trace.push('healNetwork');
-    await healNetwork();
+    trace.push('restoreNetwork');
+    await restoreNetwork();
     return {
       devices,
-      edits: editLog.getUnopposedEdits(hasSkippedWeeks),
+      edits: editLog.getConflictFreeEdits(hasSkippedPastPurge),
       subtaskEditTodoIds,
-      hasSkippedWeeks,
+      hasSkippedPastPurge,
       wasZoneReplaced,
     };
   }
