@@ -51,7 +51,7 @@ export const ko: typeof en = {
   readFailed: {
     title: '할 일을 불러오지 못했어요',
     message: '저장된 내용은 그대로 있어요. 다시 시도하거나 기기를 재시동해 주세요.',
-    newerVersion: '더 새로운 버전의 한줄에서 저장한 데이터예요. 앱을 업데이트해 주세요.',
+    newerVersion: '최신 버전의 한줄에서 저장한 데이터예요. 앱을 업데이트해 주세요.',
   },
   crashed: { title: '문제가 생겼어요', message: '할 일은 안전하게 저장되어 있어요. 다시 시도해 주세요.' },
 };

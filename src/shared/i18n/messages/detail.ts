@@ -121,7 +121,7 @@ export const ko: typeof en = {
     title: '반복',
     never: '안 함',
     chosenDays: '요일 선택',
-    everyFewDays: '며칠마다',
+    everyFewDays: '간격 지정',
     starts: '{{date}}부터',
     apply: '반복 설정',
     noWeekday: '요일을 하나 이상 골라 주세요.',
@@ -157,7 +157,7 @@ export const ko: typeof en = {
   },
   deleted: {
     title: '삭제된 할 일이에요',
-    message: '보고 있는 동안 ‘{{title}}’ 할 일이 삭제됐어요.',
+    message: '보고 있는 동안 ‘{{title}}’ 항목이 삭제됐어요.',
     purgedMessage: '이 기기에 더 이상 남아 있지 않아요.',
     restore: '할 일 복원',
     typedText: '적고 있던 내용',

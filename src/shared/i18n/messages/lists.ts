@@ -29,7 +29,7 @@ export const en = {
 export const ko: typeof en = {
   overdue: '기한 지남',
   completed: '완료',
-  later: '나중에',
+  later: '그 이후',
   noDate: '날짜 없음',
   subtitle: '{{date}} · {{leftCount}}개 남음',
   upcomingSubtitle: '앞으로 {{dayCount}}일',

@@ -29,7 +29,7 @@ export const en = {
 export const ko: typeof en = {
   title: '한줄 Pro',
   tagline: '한 번만 결제하고 계속 쓰세요.',
-  ownedTagline: '모든 기능을 쓰고 있어요. 고마워요!',
+  ownedTagline: '모든 기능을 쓸 수 있어요. 감사합니다!',
   feature: {
     repeats: { title: '고급 반복', detail: '월·수·금, 3일마다, 마지막 금요일' },
     widgets: { title: '태그별 위젯', detail: '장보기는 여기, 회사 일은 저기' },
@@ -43,7 +43,7 @@ export const ko: typeof en = {
   saveWithoutRepeat: '반복 없이 저장',
   restore: '구매 복원',
   restoring: '복원하는 중…',
-  unlocked: '이제 한줄 Pro를 쓸 수 있어요. 고마워요!',
+  unlocked: '이제 한줄 Pro를 쓸 수 있어요. 감사합니다!',
   storeUnreachable: 'App Store에 연결할 수 없어요.',
   purchasePending: '승인을 기다리고 있어요. 승인되면 바로 Pro를 쓸 수 있어요.',
   purchaseFailed: '구매를 완료하지 못했어요. 다시 시도해 주세요.',

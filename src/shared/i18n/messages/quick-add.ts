@@ -38,6 +38,6 @@ export const ko: typeof en = {
     tooLong: '제목은 {{limit}}자까지 쓸 수 있어요. 지금은 {{length}}자예요.',
     lineTooLong: '내용이 너무 길어요. {{limit}}자 안으로 줄여 주세요.',
   },
-  addedTo: '{{destination}} 할 일에 추가했어요',
+  addedTo: '{{destination}} 할 일로 추가했어요',
   addedWithoutDate: '예정 탭에 날짜 없이 추가했어요',
 };

@@ -42,7 +42,7 @@ export const ko: typeof en = {
   proStatus: {
     free: '구독 없이 한 번만 결제해요',
     pending: '승인을 기다리는 중',
-    purchase: '이용 중이에요. 고마워요!',
+    purchase: '이용 중이에요. 감사합니다!',
     legacyMigration: '이전 구매로 이용 중이에요',
   },
   appearance: '화면',

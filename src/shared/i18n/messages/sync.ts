@@ -68,7 +68,7 @@ export const ko: typeof en = {
     storageFull: '변경 사항은 이 기기에 저장되어 있어요. 설정 앱에서 iCloud 저장 공간을 확보해 주세요.',
     accountChanged: '동기화를 잠시 멈췄어요. 확인하기 전에는 이 계정에 아무것도 올리지 않아요.',
     cloudDataDeleted: '동기화를 잠시 멈췄어요. 할 일은 이 기기에 그대로 있어요.',
-    updateRequired: '더 새로운 버전의 한줄에서 바꾼 할 일이 있어요. 앱을 업데이트하면 함께 동기화돼요.',
+    updateRequired: '최신 버전의 한줄에서 바꾼 할 일이 있어요. 앱을 업데이트하면 함께 동기화돼요.',
   },
   hintLabel: '{{status}}. 동기화 옵션 보기',
   ok: '확인',
