@@ -1,4 +1,4 @@
-import { expect, openPreview, submitLine, test } from './fixtures';
+import { expect, getBarField, openPreview, submitLine, test } from './fixtures';
 
 test('a swiped row is deleted and comes back with Undo', async ({ page }) => {
   await openPreview(page);
@@ -31,4 +31,5 @@ test('a long list scrolls to an added to-do', async ({ page }) => {
   await submitLine(page, 'buy stamps');
 
   await expect(page.getByRole('checkbox', { name: 'buy stamps' })).toBeInViewport();
+  await expect(getBarField(page)).toBeFocused();
 });

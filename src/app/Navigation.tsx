@@ -20,6 +20,7 @@ import { useIsWide } from '@/shared/hooks/use-is-wide';
 import { useServices } from '@/shared/hooks/use-services';
 import type { StackParams, TabParams } from '@/shared/navigation/routes';
 import { useTheme } from '@/shared/theme/theme';
+import { closeOpenRow } from '@/shared/ui/SwipeRow';
 import { resolveLink } from './links';
 import type { Links } from './platform';
 import { TabBar } from './TabBar';
@@ -53,6 +54,7 @@ export function Navigation({ links }: { links: Links }): ReactElement {
       ref={navigation}
       theme={theme}
       documentTitle={{ enabled: false }}
+      onStateChange={closeOpenRow}
       onReady={() => setIsReady(true)}
     >
       <PortalProvider>

@@ -34,9 +34,10 @@ function resolveDatePhrase(phrase: Phrase, today: LocalDate, weekStart: number):
 /** Keeps the first spelling of each tag. */
 function getTagNames(text: string, tags: readonly TextRange[]): string[] {
   if (tags.length === 0) return [];
+  const names = tags.map(({ start, end }) => truncateTagName(text.slice(start + 1, end)));
+  if (names.length === 1) return names;
   const namesByKey = new Map<string, string>();
-  for (const { start, end } of tags) {
-    const name = truncateTagName(text.slice(start + 1, end));
+  for (const name of names) {
     const key = getTagKey(name);
     if (!namesByKey.has(key)) namesByKey.set(key, name);
   }
@@ -49,13 +50,14 @@ function getSpans(
   tags: readonly TextRange[],
 ): Span[] {
   const spans: Span[] = [];
-  phrases.forEach((phrase) => {
+  for (let index = 0, phrase = phrases[0]; phrase; phrase = phrases[++index]) {
     if (phrase === date || phrase === time || phrase === dayPart || phrase === repeat) {
       spans.push({ start: phrase.start, end: phrase.end, kind: phrase.kind });
     }
-  });
+  }
   if (tags.length === 0) return spans;
-  return spans.concat(tags.map(({ start, end }) => ({ start, end, kind: 'tag' }))).sort((a, b) => a.start - b.start);
+  tags.forEach(({ start, end }) => spans.push({ start, end, kind: 'tag' }));
+  return spans.sort((a, b) => a.start - b.start);
 }
 
 function getDayPart({ date, time, dayPart, repeat }: Selection, hasDismissedTime: boolean): DayPart | undefined {
@@ -64,8 +66,8 @@ function getDayPart({ date, time, dayPart, repeat }: Selection, hasDismissedTime
   return dayPart?.expression.dayPart ?? date?.expression.dayPart ?? repeat?.expression.dayPart;
 }
 
-function overlapsAny({ start, end }: TextRange, ranges: readonly TextRange[] | undefined): boolean {
-  return ranges?.some((range) => range.start < end && start < range.end) ?? false;
+function overlapsAny({ start, end }: TextRange, ranges: readonly TextRange[]): boolean {
+  return ranges.some((range) => range.start < end && start < range.end);
 }
 
 function createUnparsedResult(title: string): ParseResult {
@@ -76,7 +78,7 @@ function createUnparsedResult(title: string): ParseResult {
 export function parseLine(text: string, options: ParseOptions): ParseResult {
   if (text.length > MAX_LINE_LENGTH) return createUnparsedResult(text);
   const { now, language, weekStart, dismissedRanges } = options;
-  const isDismissed = (range: TextRange) => overlapsAny(range, dismissedRanges);
+  const isDismissed = (range: TextRange) => dismissedRanges !== undefined && overlapsAny(range, dismissedRanges);
 
   const { tokens, tags: allTags } = tokenize(text);
   const tags = dismissedRanges ? allTags.filter((tag) => !isDismissed(tag)) : allTags;

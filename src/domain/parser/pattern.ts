@@ -73,6 +73,10 @@ function createTextNode(text: string): GrammarNode {
   return words.node;
 }
 
+function countPattern(count: number, part: Part): number {
+  return typeof part === 'object' ? count + 1 : count;
+}
+
 function getPartNode(part: Part): GrammarNode {
   if (typeof part === 'object') return part;
   let node = nodesByPart.get(part);
@@ -88,10 +92,8 @@ export function rule<const Parts extends readonly Part[], const Value>(
   parts: Parts,
   build: (...values: Values<Parts>) => Value | null,
 ): Pattern<Value> {
-  const nodes = parts.map(getPartNode);
-  const valueCount = parts.filter((part) => typeof part === 'object').length;
-  nodes.push(createBuildNode(build as Build, valueCount));
-  return createSequenceNode(nodes);
+  const buildNode = createBuildNode(build as Build, parts.reduce(countPattern, 0));
+  return createSequenceNode(parts.map(getPartNode).concat(buildNode));
 }
 
 /** Matches `parts` in order and gives the value of the one part that is a pattern. */

@@ -7,8 +7,8 @@ const CLOSING_BRACKETS: Record<string, string> = { '(': ')', '[': ']', '{': '}',
 
 /** Punctuation that closes a clause and so takes no space before it. */
 const CLOSING_PUNCTUATION = /^[,.;:!?)\]}，、。）]+(?:\s|$)/;
-/** Such text has no punctuation to tidy, and is in NFC. */
-const PLAIN_WORDS = /^[\w가-힣 ]*$/;
+/** Is in NFC, has no white space but spaces, and has no punctuation at either end. */
+const PLAIN_PART = /^[\w가-힣](?:[ -~가-힣]*[\w가-힣])?$/;
 const ABBREVIATION = /(?:\.[a-z]?|\b(?:etc|inc|ltd|co|corp|jr|sr|dr|st|ave))\.$/i;
 
 function isSeparator(character: string): boolean {
@@ -52,24 +52,26 @@ function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
-/** Joins the text around `spans` with one space in place of each span. */
-function removeSpans(text: string, spans: readonly TextRange[]): string {
-  let remainder = '';
+/** Joins the parts of `text` around `spans` with spaces. Returns undefined if one of them may need tidying. */
+function joinPlainParts(text: string, spans: readonly TextRange[]): string | undefined {
+  let title = '';
   let start = 0;
-  for (let index = 0; index <= spans.length; index++) {
+  for (let index = 0; start < text.length; index++) {
     const span = spans[index];
     const part = text.slice(start, span?.start).trim();
-    if (part) remainder = remainder ? `${remainder} ${part}` : part;
-    start = span?.end ?? start;
+    start = span ? span.end : text.length;
+    if (part === '') continue;
+    if (!PLAIN_PART.test(part) || part.includes('  ')) return undefined;
+    title = title === '' ? part : `${title} ${part}`;
   }
-  return remainder;
+  return title;
 }
 
 /** `spans` must be in text order. With no spans, only the white space changes. */
 export function buildTitle(text: string, spans: readonly TextRange[]): string {
-  // Most titles are only words with single spaces, and need nothing more.
-  const words = removeSpans(text, spans);
-  if (PLAIN_WORDS.test(words) && !words.includes('  ')) return words;
+  // Most lines have no punctuation beside a phrase.
+  const plainTitle = joinPlainParts(text, spans);
+  if (plainTitle !== undefined) return plainTitle;
 
   if (spans.length === 0) return collapseWhitespace(text).normalize('NFC');
   const joined = spans.reduce(

@@ -106,6 +106,7 @@ export function tokenize(text: string): TokenizedLine {
       end = start + 1;
       tokens.push({ type: 'syllable', text: line.charAt(start), start, end, hasSpaceBefore });
     } else if (code >= FIRST_LETTER && code <= LAST_LETTER) {
+      // Only "http" and "www" start a URL.
       const urlEnd = code === LETTER_H || code === LETTER_W ? findMatchEnd(WEB_ADDRESS, line, start) : 0;
       end = urlEnd || findMatchEnd(WORD, line, start);
       tokens.push({ type: urlEnd ? 'verbatim' : 'word', text: line.slice(start, end), start, end, hasSpaceBefore });
@@ -113,7 +114,7 @@ export function tokenize(text: string): TokenizedLine {
       end = findMatchEnd(NUMBER, line, start);
       tokens.push({ type: 'number', text: line.slice(start, end), start, end, hasSpaceBefore });
     } else {
-      const token = readOtherToken(line, start, tokens.at(-1));
+      const token = readOtherToken(line, start, tokens[tokens.length - 1]);
       end = token.end;
       tokens.push(token);
       if (token.type === 'tag') tags.push(token);

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isLive } from '@/domain/records';
-import { deleteTodo } from '@/domain/todos';
-import { useCommit } from '@/shared/hooks/use-commit';
+import { useDeleteTodo } from '@/shared/hooks/use-delete-todo';
 import { useStoreSelector } from '@/shared/hooks/use-services';
 import type { StackScreenProps } from '@/shared/navigation/routes';
 import { NavigationBar } from '@/shared/screen/NavigationBar';
@@ -20,8 +18,7 @@ import { useLeaveGuard } from './use-leave-guard';
 
 export function DetailScreen({ navigation, route }: StackScreenProps<'Detail'>): ReactElement {
   const { todoId } = route.params;
-  const { t } = useTranslation();
-  const commit = useCommit();
+  const deleteTodo = useDeleteTodo();
   const todo = useStoreSelector(({ records }) => records.todos.get(todoId));
   const drafts = useDrafts(todoId);
   const leaveGuard = useLeaveGuard(drafts);
@@ -39,7 +36,7 @@ export function DetailScreen({ navigation, route }: StackScreenProps<'Detail'>):
     drafts.saveAll();
     drafts.discardAll();
     setIsDeletedHere(true);
-    commit((records, now) => deleteTodo(records, todoId, now.instant), t('todoDeleted'));
+    deleteTodo(todoId);
     navigation.goBack();
   }
 

@@ -52,6 +52,7 @@ function TagList({ tag, onRemoved }: { tag: Tag; onRemoved: () => void }): React
       key: 'completed',
       header: { title: t('lists:completed'), subtitle: String(completed.length), tone: 'secondaryText' },
       todos: completed,
+      showsDates: true,
     },
   ];
   const title = (

@@ -11,6 +11,7 @@ import { QuickAddBar, type QuickAddBarHandle } from '@/shared/quick-add/QuickAdd
 import { CenteredContent } from '@/shared/screen/CenteredContent';
 import { Screen } from '@/shared/screen/Screen';
 import { TabHeader } from '@/shared/screen/TabHeader';
+import { useScrollEdge } from '@/shared/screen/use-scroll-edge';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Sheet } from '@/shared/ui/Sheet';
 import { TagEditor } from './TagEditor';
@@ -21,6 +22,7 @@ export function TagsScreen(): ReactElement {
   const { t } = useTranslation(['tags', 'common', 'quickAdd']);
   const navigation = useNavigation();
   const rows = [...countOpenTodosByTag(useStoreSelector((state) => state.records))];
+  const scrollEdge = useScrollEdge();
   const bar = useRef<QuickAddBarHandle>(null);
   const [editedTag, setEditedTag] = useState<Tag | null>(null);
   const [isEditorOpen, setIsEditorOpen] = useState(false);
@@ -47,6 +49,7 @@ export function TagsScreen(): ReactElement {
         </CenteredContent>
       ) : (
         <FlashList
+          {...scrollEdge}
           data={rows}
           keyExtractor={([tag]) => tag.id}
           renderItem={({ item: [tag, openCount] }) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect } from 'react';
 import { createEmitter } from '@/services/emitter';
+import { useToasts } from '@/shared/screen/toasts';
 import type { StackParams } from './routes';
 
 export type PaywallOutcome = 'unlocked' | 'savedWithoutRepeat' | 'closed';
@@ -12,6 +13,7 @@ export const PaywallOutcomeContext = createContext(createEmitter<PaywallOutcome>
 export function useOpenPaywall(): (params?: StackParams['Paywall']) => Promise<PaywallOutcome> {
   const navigation = useNavigation();
   const outcomes = useContext(PaywallOutcomeContext);
+  const { hideToast } = useToasts();
   return useCallback(
     (params) =>
       new Promise((resolve) => {
@@ -21,9 +23,11 @@ export function useOpenPaywall(): (params?: StackParams['Paywall']) => Promise<P
           unsubscribe();
           resolve(outcome);
         });
+        // It would cover the Paywall's buttons.
+        hideToast();
         navigation.navigate('Paywall', params);
       }),
-    [navigation, outcomes],
+    [navigation, outcomes, hideToast],
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/shared/theme/theme';
 import { RADIUS, SIZE } from '@/shared/theme/tokens';
@@ -8,17 +8,11 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
 import { useToasts, type Toast } from './toasts';
 
-const TOAST_DURATION_MS = 6000;
-
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { colors, getAccent, accentIndex } = useTheme();
   const { hideToast } = useToasts();
   const { message, action } = toast;
   useAnnouncement(message);
-  useEffect(() => {
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
 
   function runAction(): void {
     hideToast();

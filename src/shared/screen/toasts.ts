@@ -1,6 +1,8 @@
 import { createContext, useContext } from 'react';
 import { createObservable, type Observable } from '@/services/emitter';
 
+const TOAST_DURATION_MS = 6000;
+
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -15,7 +17,16 @@ export interface Toasts {
 
 export function createToasts(): Toasts {
   const current = createObservable<Toast | null>(null);
-  return { current, showToast: current.setValue, hideToast: () => current.setValue(null) };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const hideToast = (): void => current.setValue(null);
+
+  function showToast(toast: Toast): void {
+    current.setValue(toast);
+    clearTimeout(timer);
+    timer = setTimeout(hideToast, TOAST_DURATION_MS);
+  }
+
+  return { current, showToast, hideToast };
 }
 
 export const ToastsContext = createContext(createToasts());

@@ -1,9 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { PausedIds } from '@/domain/lists';
 import type { Todo } from '@/domain/records';
+import { useScrollEdge } from '@/shared/screen/use-scroll-edge';
+import { closeOpenRow } from '@/shared/ui/SwipeRow';
 import { AnimatedCell, CellAnimationContext, useCellAnimation } from './AnimatedCell';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 import { TodoRow } from './TodoRow';
@@ -35,6 +37,7 @@ interface Props {
 export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, addedTodoId, header }: Props): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
+  const scrollEdge = useScrollEdge();
   const cellAnimation = useCellAnimation();
   const actions = useRowActions(pauseRow, cellAnimation.enable);
 
@@ -51,6 +54,12 @@ export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, addedTodo
   useEffect(() => {
     if (addedTodoId) revealRow(addedTodoId);
   }, [addedTodoId]);
+
+  function handleDragStart(): void {
+    cellAnimation.disable();
+    closeOpenRow();
+    Keyboard.dismiss();
+  }
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item.type === 'header') return <SectionHeader {...item.header} />;
@@ -75,10 +84,10 @@ export function TodoList({ sections, pausedIds, pauseRow, hiddenTagId, addedTodo
         getItemType={getItemType}
         CellRendererComponent={AnimatedCell}
         ListHeaderComponent={header}
-        onScrollBeginDrag={cellAnimation.disable}
+        onScrollBeginDrag={handleDragStart}
+        {...scrollEdge}
         // The default would scroll after the first visible row when that row moves to Completed.
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

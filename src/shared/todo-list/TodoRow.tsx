@@ -13,7 +13,7 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { useCheckAnimation } from '@/shared/ui/use-check-animation';
 import { RowDetails } from './RowDetails';
 import type { RowActions } from './use-row-actions';
-import { useRowDetails, type RowContext } from './use-row-details';
+import { useRowDetails, type RowContext, type RowDetail } from './use-row-details';
 
 interface Props extends RowContext {
   todo: Todo;
@@ -29,7 +29,10 @@ export const TodoRow = memo(function TodoRow({ todo, isPaused, actions, ...conte
   const isCompleted = todo.completedAt !== null;
   const isAnimating = useCheckAnimation(todo.id, isCompleted);
   const allDetails = useRowDetails(todo, context);
-  const details = isCompleted && !isPaused ? [] : allDetails;
+  // A completed row keeps only the date that tells the occurrences of a repeat apart.
+  const isOccurrenceDate = ({ key }: RowDetail): boolean =>
+    key === 'due' && context.showsDate && todo.repeatRuleId !== null;
+  const details = isCompleted && !isPaused ? allDetails.filter(isOccurrenceDate) : allDetails;
 
   const swipeActions: SwipeAction[] = [
     { label: t('delete'), icon: 'delete', tone: 'danger', onPress: () => actions.deleteTodo(todo.id) },

@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@/domain/calendar';
 import { setTodoCompleted } from '@/domain/completion';
-import { deleteTodo, editTodo } from '@/domain/todos';
+import { editTodo } from '@/domain/todos';
 import { useCommit } from '@/shared/hooks/use-commit';
+import { useDeleteTodo } from '@/shared/hooks/use-delete-todo';
 
 export interface RowActions {
   openDetail(todoId: string): void;
@@ -17,7 +18,8 @@ export interface RowActions {
 export function useRowActions(onCheck: (todoId: string) => void, onReorder: () => void): RowActions {
   const navigation = useNavigation();
   const commit = useCommit();
-  const { t } = useTranslation(['common', 'lists']);
+  const deleteTodo = useDeleteTodo();
+  const { t } = useTranslation('lists');
 
   return useMemo(
     () => ({
@@ -31,14 +33,14 @@ export function useRowActions(onCheck: (todoId: string) => void, onReorder: () =
         onReorder();
         commit(
           (records, now) => editTodo(records, todoId, { dueDate: addDays(now.date, 1) }, now.instant),
-          t('lists:movedToTomorrow'),
+          t('movedToTomorrow'),
         );
       },
       deleteTodo(todoId) {
         onReorder();
-        commit((records, now) => deleteTodo(records, todoId, now.instant), t('todoDeleted'));
+        deleteTodo(todoId);
       },
     }),
-    [navigation, commit, t, onCheck, onReorder],
+    [navigation, commit, deleteTodo, t, onCheck, onReorder],
   );
 }

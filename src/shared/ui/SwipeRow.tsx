@@ -39,8 +39,12 @@ export function getAccessibilityActionProps(actions: Pick<SwipeAction, 'label' |
 // As in the system's lists, opening a row closes the previous one.
 let openRow: RefObject<SwipeableMethods | null> | null = null;
 
+export function closeOpenRow(): void {
+  openRow?.current?.close();
+}
+
 function setOpenRow(row: RefObject<SwipeableMethods | null>): void {
-  if (openRow !== row) openRow?.current?.close();
+  if (openRow !== row) closeOpenRow();
   openRow = row;
 }
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { MS_PER_DAY } from '@/domain/calendar';
-import { createTodo } from '../../support/records';
+import { createRepeatRule, createTodo } from '../../support/records';
 import { advanceTimers, getBarField, press, renderApp, runAccessibilityAction } from '../../support/render-app';
 
 const renderOneTodo = () =>
@@ -52,6 +52,16 @@ it('deletes a row and brings it back with Undo', async () => {
   await press('Undo');
 
   expect(screen.getByRole('checkbox', { name: 'Call mom' })).toBeOnTheScreen();
+});
+
+it('says that deleting a repeating to-do ends the repeat', async () => {
+  const rule = createRepeatRule({ kind: 'daily' });
+  const todo = createTodo({ title: 'Vitamins', dueDate: '2027-01-11', repeatRuleId: rule.id });
+  await renderApp({ records: { todos: [todo], repeatRules: [rule] } });
+
+  await runAccessibilityAction(/^Vitamins/, 'Delete');
+
+  expect(screen.getByText('Deleted, and it won’t repeat')).toBeOnTheScreen();
 });
 
 it('changes the day with the time zone and keeps the due date', async () => {

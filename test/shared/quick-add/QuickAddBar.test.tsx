@@ -116,6 +116,26 @@ it('adds one to-do when the line is submitted twice before the Paywall appears',
   expect(app.getTodos()).toHaveLength(1);
 });
 
+it("hides an earlier add's toast when the Paywall opens", async () => {
+  await renderApp();
+  await submitLine('dentist tomorrow');
+
+  await submitLine('gym every Mon/Wed/Fri');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+it('hides the toast 6 seconds after the add, across a change of tab', async () => {
+  await renderApp();
+  await submitLine('dentist tomorrow');
+  await advanceTimers(4000);
+  await press('Tags', 'tab');
+
+  await advanceTimers(2000);
+
+  expect(screen.queryByText('Added to Tomorrow')).not.toBeOnTheScreen();
+});
+
 describe('rows that re-render', () => {
   // Every render of a row calls this hook with the row's to-do.
   const renderRow = jest.spyOn(rowDetails, 'useRowDetails');

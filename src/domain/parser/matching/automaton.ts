@@ -59,32 +59,35 @@ function findStarters(term: Term, hasSpaceBefore: boolean): Starters {
 function advanceThreads(threads: readonly Thread[], starters: Starters | null): Thread[] {
   const advancedThreads: Thread[] = [];
 
-  function visitNext(remainder: Remainder, trail: NodeList): void {
-    if (!remainder) {
-      if (!starters) advancedThreads.push({ remainder, trail });
-      return;
-    }
-    const { nodes, index, outer } = remainder;
+  function visitRemainder(remainder: Remainder, trail: NodeList): void {
+    if (remainder) visitSequence(remainder.nodes, remainder.index, remainder.outer, trail);
+    else if (!starters) advancedThreads.push({ remainder, trail });
+  }
+
+  function visitSequence(nodes: readonly GrammarNode[], index: number, outer: Remainder, trail: NodeList): void {
     const node = nodes[index];
-    if (!node) visitNext(outer, trail);
-    else if (node.canBeEmpty || starters?.has(node)) visitNode(node, { nodes, index: index + 1, outer }, trail);
+    if (!node) visitRemainder(outer, trail);
+    else if (node.canBeEmpty || starters?.has(node))
+      visitNode(node, index + 1 < nodes.length ? { nodes, index: index + 1, outer } : outer, trail);
   }
 
   function visitNode(node: GrammarNode, remainder: Remainder, trail: NodeList): void {
-    if (node.type === 'choice') {
-      node.children.forEach((option) => {
+    const { type } = node;
+    if (type === 'choice') {
+      const { children } = node;
+      for (let index = 0, option = children[0]; option; option = children[++index]) {
         if (option.canBeEmpty || starters?.has(option)) visitNode(option, remainder, trail);
-      });
-    } else if (node.type === 'sequence') {
-      visitNext({ nodes: node.children, index: 0, outer: remainder }, trail);
-    } else if (node.type === 'terminal') {
+      }
+    } else if (type === 'sequence') {
+      visitSequence(node.children, 0, remainder, trail);
+    } else if (type === 'terminal') {
       advancedThreads.push({ remainder, trail: { node, next: trail } });
     } else {
-      visitNext(remainder, { node, next: trail });
+      visitRemainder(remainder, { node, next: trail });
     }
   }
 
-  threads.forEach(({ remainder, trail }) => visitNext(remainder, trail));
+  threads.forEach(({ remainder, trail }) => visitRemainder(remainder, trail));
   return advancedThreads;
 }
 

@@ -1,12 +1,12 @@
 // Holds the words of all rules, so that a token costs one lookup and not one per rule.
-// Rules only list their words at load. A word is indexed when a line first has a token with its initial.
+// At load, rules only append their words to one string. A word is indexed when a line first has its initial.
 import type { Token } from '@/domain/parser/tokenizer';
 import {
-  addOption,
   createBuildNode,
   createChoiceNode,
   createSequenceNode,
   createTerminalNode,
+  insertOption,
   type ChoiceNode,
   type GrammarNode,
 } from './grammar-node';
@@ -33,18 +33,21 @@ export interface WordList {
   hasValue: boolean;
 }
 
-interface PendingWord {
-  text: string;
-  value: unknown;
+/** The words of one `addWords` call. They end at the offset `end` of `allWords`. */
+interface Section {
+  end: number;
   list: WordList;
-  next: PendingWord | undefined;
+  value: unknown;
 }
 
 const MAX_DIGIT_COUNT = 4;
 /** Splits a word as the tokenizer splits a line, and keeps the space before each token. */
 const TOKEN = / ?(?:'s\b|[a-z]+|\d+|.)/g;
 
-const pendingWordsByInitial = new Map<string, PendingWord>();
+/** As in `|today|tomorrow|next week|`. */
+let allWords = '|';
+const sections: Section[] = [];
+const indexedInitials = new Set<string>();
 const digitReaders = new Map<GrammarNode, (text: string) => unknown>();
 const termsByText = new Map<string, Term>();
 
@@ -53,12 +56,10 @@ export function createWordList(hasValue: boolean): WordList {
   return { node: createChoiceNode([terminal]), terminal, hasValue };
 }
 
-/** Makes `list` accept each of the `|`-separated `alternatives`. */
+/** Makes `list` accept each of the `|`-separated `alternatives`. Call it at load, before any line is parsed. */
 export function addWords(list: WordList, alternatives: string, value: unknown): void {
-  alternatives.split('|').forEach((text) => {
-    const initial = text.charAt(0);
-    pendingWordsByInitial.set(initial, { text, value, list, next: pendingWordsByInitial.get(initial) });
-  });
+  allWords += `${alternatives}|`;
+  sections.push({ end: allWords.length - 1, list, value });
 }
 
 /** Makes `terminal` accept each number for which `read` does not return null. */
@@ -82,15 +83,16 @@ function getOrAddTerm(text: string): Term {
   return term;
 }
 
+/** `part` is the token at `index` of a longer word, with the space before it if it has one. */
 function getPartTerminal(part: string, index: number): GrammarNode {
   const term = getOrAddTerm(part.trimStart());
   const key = index === 0 || part.startsWith(' ') ? 'partTerminal' : 'attachedPartTerminal';
-  // A line may already have had this token, and its starters do not include a terminal that is added now.
+  // Starters that were computed for an earlier line lack a terminal that is added now.
   if (!term[key]) term.spacedStarters = term.attachedStarters = undefined;
   return (term[key] ??= createTerminalNode(false));
 }
 
-function indexWord({ text, value, list }: PendingWord): void {
+function indexWord(text: string, { list, value }: Section): void {
   const parts = text.match(TOKEN) ?? [];
   if (parts.length === 1) {
     getOrAddTerm(text).values.set(list.terminal, value);
@@ -98,13 +100,27 @@ function indexWord({ text, value, list }: PendingWord): void {
   }
   const nodes = parts.map(getPartTerminal);
   if (list.hasValue) nodes.push(createBuildNode(() => value, 0));
-  addOption(list.node, createSequenceNode(nodes));
+  // A longer word takes precedence: 이따가 is not 이따 and the particle 가.
+  const index = list.node.children.findIndex(
+    (option) => option.type !== 'sequence' || option.children.length < nodes.length,
+  );
+  insertOption(list.node, createSequenceNode(nodes), index);
+}
+
+function indexWordsWithInitial(initial: string): void {
+  indexedInitials.add(initial);
+  const prefix = `|${initial}`;
+  let sectionIndex = 0;
+  for (let offset = allWords.indexOf(prefix); offset >= 0; offset = allWords.indexOf(prefix, offset + 1)) {
+    let section = sections[sectionIndex];
+    while (section && section.end <= offset) section = sections[++sectionIndex];
+    if (section) indexWord(allWords.slice(offset + 1, allWords.indexOf('|', offset + 1)), section);
+  }
 }
 
 function completeTerm({ type, text }: Token): Term | undefined {
   const initial = text.charAt(0);
-  for (let word = pendingWordsByInitial.get(initial); word; word = word.next) indexWord(word);
-  pendingWordsByInitial.delete(initial);
+  if (!indexedInitials.has(initial)) indexWordsWithInitial(initial);
 
   const isNumber = type === 'number' && text.length <= MAX_DIGIT_COUNT;
   const term = isNumber ? getOrAddTerm(text) : termsByText.get(text);
@@ -124,5 +140,5 @@ export function findTerm(token: Token): Term | undefined {
   const { text } = token;
   const term = termsByText.get(text);
   if (term) return term.isComplete ? term : completeTerm(token);
-  return token.type === 'number' || pendingWordsByInitial.has(text.charAt(0)) ? completeTerm(token) : undefined;
+  return token.type === 'number' || !indexedInitials.has(text.charAt(0)) ? completeTerm(token) : undefined;
 }

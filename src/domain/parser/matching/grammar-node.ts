@@ -42,25 +42,25 @@ export function createBuildNode(build: Build, valueCount: number): GrammarNode {
 
 export function createChoiceNode(children: GrammarNode[]): ChoiceNode {
   const node: ChoiceNode = { type: 'choice', canBeEmpty: false, beginningOf: null, children };
-  children.forEach((child) => {
+  for (let index = 0, child = children[0]; child; child = children[++index]) {
     child.beginningOf = { node, next: child.beginningOf };
-    node.canBeEmpty ||= child.canBeEmpty;
-  });
+    if (child.canBeEmpty) node.canBeEmpty = true;
+  }
   return node;
 }
 
-/** Makes `option`, which cannot be empty, the first option of `choice`. */
-export function addOption(choice: ChoiceNode, option: GrammarNode): void {
-  choice.children.unshift(option);
+/** `option` must consume a token, because the parents of `choice` are not updated. */
+export function insertOption(choice: ChoiceNode, option: GrammarNode, index: number): void {
+  choice.children.splice(index, 0, option);
   option.beginningOf = { node: choice, next: option.beginningOf };
 }
 
+/** A sequence can begin with any child up to the first one that cannot be empty. */
 export function createSequenceNode(children: readonly GrammarNode[]): GrammarNode {
   const node: GrammarNode = { type: 'sequence', canBeEmpty: true, beginningOf: null, children };
-  // A sequence can begin with any child up to the first one that cannot be empty.
-  node.canBeEmpty = children.every((child) => {
+  for (let index = 0, child = children[0]; child && node.canBeEmpty; child = children[++index]) {
     child.beginningOf = { node, next: child.beginningOf };
-    return child.canBeEmpty;
-  });
+    node.canBeEmpty = child.canBeEmpty;
+  }
   return node;
 }

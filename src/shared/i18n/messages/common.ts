@@ -22,6 +22,7 @@ export const en = {
   },
   tabPosition: 'Tab {{position}} of {{tabCount}}',
   todoDeleted: 'To-do deleted',
+  repeatDeleted: 'Deleted, and it won’t repeat',
   writeFailed: 'Your latest changes aren’t saved yet. Your device may be out of space.',
   readFailed: {
     title: 'Couldn’t open your to-dos',
@@ -47,6 +48,7 @@ export const ko: typeof en = {
   color: { mint: '민트', blue: '파랑', indigo: '남색', purple: '보라', red: '빨강', orange: '주황', green: '초록' },
   tabPosition: '탭, {{tabCount}}개 중 {{position}}번째',
   todoDeleted: '할 일을 삭제했어요',
+  repeatDeleted: '삭제했어요. 더는 반복하지 않아요',
   writeFailed: '변경 사항을 아직 저장하지 못했어요. 기기의 저장 공간을 확인해 주세요.',
   readFailed: {
     title: '할 일을 불러오지 못했어요',
