@@ -1,8 +1,9 @@
 import { buildChanges, getChangedRecords, type Changes } from '@/domain/changes';
 import type { Instant } from '@/domain/clock';
+import { getNextOccurrenceId, isWithdrawn } from '@/domain/completion';
 import { pickParseSettings } from '@/domain/parse-options';
 import type { Entitlement } from '@/domain/pro';
-import { deleteRecord, editRecord, isLive, type BaseRecord, type Records } from '@/domain/records';
+import { deleteRecord, editRecord, findLiveTodo, isLive, type BaseRecord, type Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { Backup } from './backup';
 
@@ -11,10 +12,22 @@ function restoreRecord<T extends BaseRecord>(saved: T, current: T | undefined, n
   return editRecord(saved, {}, Math.max(now, (current?.updatedAt ?? 0) + 1));
 }
 
+/** Returns the occurrences that an uncheck has withdrawn since the backup. Restoring one would double its series. */
+function findWithdrawnIds(records: Records, backup: Backup): Set<string> {
+  const uncheckedTodos = getChangedRecords(backup.records, 'todos').filter((saved) => {
+    const current = findLiveTodo(records, saved.id);
+    return saved.completedAt !== null && current?.completedAt === null && current.updatedAt >= saved.updatedAt;
+  });
+  const occurrences = uncheckedTodos.flatMap(({ id }) => records.todos.get(getNextOccurrenceId(id)) ?? []);
+  return new Set(occurrences.filter(isWithdrawn).map(({ id }) => id));
+}
+
 /** Adds missing records, restores deleted ones and updates older ones. Deletes nothing. */
 export function getMergeChanges(records: Records, backup: Backup, now: Instant): Changes {
+  const withdrawnIds = findWithdrawnIds(records, backup);
   return buildChanges((type) =>
     getChangedRecords(backup.records, type).flatMap((saved) => {
+      if (withdrawnIds.has(saved.id)) return [];
       const current = records[type].get(saved.id);
       if (current && !isLive(current)) return [restoreRecord(saved, current, now)];
       return !current || saved.updatedAt > current.updatedAt ? [saved] : [];

@@ -1,6 +1,7 @@
 import { createBackup } from '@/domain/backup/backup';
 import { getMergeChanges, getReplaceChanges, getRestoredSettings } from '@/domain/backup/import-backup';
-import type { Changes } from '@/domain/changes';
+import { applyChanges, type Changes } from '@/domain/changes';
+import { setTodoCompleted } from '@/domain/completion';
 import { FREE_ENTITLEMENT } from '@/domain/pro';
 import { deleteRecord, editRecord } from '@/domain/records';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -95,4 +96,15 @@ describe('getRestoredSettings', () => {
 
     expect(getRestoredSettings(backup, entitlement)).toEqual({ ...freeSettings, ...appearance });
   });
+});
+
+it('does not merge an occurrence that an uncheck has withdrawn since the backup', () => {
+  const rule = createRepeatRule({ kind: 'daily' });
+  const source = createTodo({ dueDate: '2027-01-01', repeatRuleId: rule.id });
+  const moment = { instant: EDITED_AT, date: '2027-01-01', time: '10:00' };
+  const open = createRecords({ todos: [source], repeatRules: [rule] });
+  const checked = applyChanges(open, setTodoCompleted(open, source.id, true, moment));
+  const unchecked = applyChanges(checked, setTodoCompleted(checked, source.id, false, moment));
+
+  expect(getMergeChanges(unchecked, createBackup(checked, DEFAULT_SETTINGS, NOW), NOW).todos).toEqual([]);
 });
