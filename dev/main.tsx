@@ -3,6 +3,7 @@ import { emulatePhoneBehavior } from './shell/phone-behavior';
 import { createPreview } from './shell/preview';
 import { PreviewPage } from './shell/PreviewPage';
 import './shell/preview.css';
+import './shell/switch.css';
 
 emulatePhoneBehavior();
 const preview = await createPreview();

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useObservable } from '@/shared/hooks/use-services';
 import { DEFAULT_ACCOUNT_ID, FAKE_SYNC_MODES, type FakeSyncMode } from '../../test/fakes/fake-cloud';
 import { Action, OptionSelect, PanelSection, Select, type PanelProps } from '../shell/controls';
-import './switch.css';
 
 const ACCOUNT_IDS = [DEFAULT_ACCOUNT_ID, 'account-2'];
 

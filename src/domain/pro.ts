@@ -34,3 +34,8 @@ export function needsPro(entitlement: Pick<Entitlement, 'proUnlocked'>, choice: 
 export function getEffectiveAccentIndex({ accentIndex }: Settings, entitlement: Entitlement): number {
   return needsPro(entitlement, { kind: 'accent', accentIndex }) ? DEFAULT_SETTINGS.accentIndex : accentIndex;
 }
+
+/** Returns the icon to show. The chosen one stays in `settings` while Pro is missing. */
+export function getEffectiveIconVariant({ iconVariant }: Settings, entitlement: Entitlement): IconVariant {
+  return needsPro(entitlement, { kind: 'icon', iconVariant }) ? DEFAULT_SETTINGS.iconVariant : iconVariant;
+}

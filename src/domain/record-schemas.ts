@@ -12,7 +12,7 @@ import {
   type Todo,
 } from './records';
 import { MINUTES_PER_DAY } from './reminders/reminder-offset';
-import { MAX_REPEAT_INTERVAL, type Repeat } from './repeat';
+import { MAX_REPEAT_INTERVAL, MIN_REPEAT_INTERVAL, type Repeat } from './repeat';
 import { validateTagName } from './tag-name';
 import { validateTitle } from './todos';
 
@@ -40,7 +40,7 @@ const repeatOptions = [
   z.object({ kind: z.enum(['daily', 'weekdays']) }),
   z.object({ kind: z.enum(['weekly', 'weekdaySet', 'monthlyLastWeekday']), weekdays: weekdaySetSchema }),
   z.object({ kind: z.literal('monthlyDay'), dayOfMonth: z.int().min(1).max(31) }),
-  z.object({ kind: z.literal('everyNDays'), interval: z.int().min(2).max(MAX_REPEAT_INTERVAL) }),
+  z.object({ kind: z.literal('everyNDays'), interval: z.int().min(MIN_REPEAT_INTERVAL).max(MAX_REPEAT_INTERVAL) }),
 ] as const;
 
 export const repeatSchema: z.ZodType<Repeat> = z.discriminatedUnion('kind', repeatOptions);

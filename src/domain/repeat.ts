@@ -15,6 +15,7 @@ export type Repeat =
   | { kind: 'monthlyDay'; dayOfMonth: number }
   | { kind: 'everyNDays'; interval: number };
 
+export const MIN_REPEAT_INTERVAL = 2;
 export const MAX_REPEAT_INTERVAL = 365;
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];

@@ -1,8 +1,6 @@
 import { getDateParts, getWeekday, type LocalDate } from '@/domain/calendar';
 import type { Todo } from '@/domain/records';
-import { MAX_REPEAT_INTERVAL, type Repeat } from '@/domain/repeat';
-
-export const MIN_REPEAT_INTERVAL = 2;
+import { MAX_REPEAT_INTERVAL, MIN_REPEAT_INTERVAL, type Repeat } from '@/domain/repeat';
 
 /** Returns the date from which a new repeat runs: the due date, or `today` if that is missing or past. */
 export function getRepeatStart({ dueDate }: Pick<Todo, 'dueDate'>, today: LocalDate): LocalDate {

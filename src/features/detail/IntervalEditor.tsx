@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_REPEAT_INTERVAL, parseInterval } from '@/domain/detail/repeat-options';
-import { MAX_REPEAT_INTERVAL } from '@/domain/repeat';
+import { parseInterval } from '@/domain/detail/repeat-options';
+import { MAX_REPEAT_INTERVAL, MIN_REPEAT_INTERVAL } from '@/domain/repeat';
 import { useTheme } from '@/shared/theme/theme';
 import { RADIUS, SIZE } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';

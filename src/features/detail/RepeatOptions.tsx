@@ -1,17 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWeekday } from '@/domain/calendar';
-import {
-  getRepeatKey,
-  getRepeatPresets,
-  getRepeatStart,
-  isSameRepeat,
-  MIN_REPEAT_INTERVAL,
-} from '@/domain/detail/repeat-options';
+import { getRepeatKey, getRepeatPresets, getRepeatStart, isSameRepeat } from '@/domain/detail/repeat-options';
 import { setRepeat } from '@/domain/detail/todo-edits';
 import { needsPro } from '@/domain/pro';
 import type { Todo } from '@/domain/records';
-import { isAdvancedRepeat, type Repeat } from '@/domain/repeat';
+import { isAdvancedRepeat, MIN_REPEAT_INTERVAL, type Repeat } from '@/domain/repeat';
 import { useCommit } from '@/shared/hooks/use-commit';
 import { useServices, useStoreSelector, useToday } from '@/shared/hooks/use-services';
 import { DividedList } from '@/shared/ui/DividedList';

@@ -1,5 +1,5 @@
 import { findGrantedEntitlement, resolveEntitlement, type Transaction } from '@/domain/billing/entitlement';
-import { getEffectiveIconVariant } from '@/domain/billing/icon-variant';
+import { getEffectiveIconVariant } from '@/domain/pro';
 import { PRO_PRODUCT_ID, PRODUCT_IDS } from '@/domain/billing/products';
 import type { IconVariant } from '@/domain/settings';
 import { createObservable, type Observable, type Unsubscribe } from '@/services/emitter';
