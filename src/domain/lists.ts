@@ -4,7 +4,7 @@ import { addToGroup } from './groups';
 import { memoizeByIdentity } from './memoize';
 import type { Records, Tag, Todo } from './records';
 import { getTagIndex, getTodoTags, hasTag } from './tags';
-import { compareTodos, partitionTodos, type TodoPartition } from './todo-order';
+import { compareTodos, partitionTodos, splitTodos, type TodoPartition } from './todo-order';
 
 export const UPCOMING_DAY_COUNT = 60;
 
@@ -59,10 +59,10 @@ export function getTagList(
   return selectTodos(partitionTodos(records.todos), pausedIds, (todo) => hasTag(index, todo, tag));
 }
 
-export function countOpenTodosByTag(records: Pick<Records, 'todos' | 'tags'>): Map<Tag, number> {
+export function countOpenTodosByTag(records: Pick<Records, 'todos' | 'tags'>, today: Day): Map<Tag, number> {
   const index = getTagIndex(records.tags);
   const counts = new Map(index.tags.map((tag) => [tag, 0]));
-  for (const todo of partitionTodos(records.todos).open) {
+  for (const todo of getCurrentTodos(records.todos)(today).open) {
     for (const tag of getTodoTags(index, todo)) counts.set(tag, (counts.get(tag) ?? 0) + 1);
   }
   return counts;
@@ -74,13 +74,13 @@ export function countOpenTodos(todos: readonly Todo[]): number {
 
 /**
  * The open to-dos, and the completed ones until the end of their due day or completion day, whichever is later.
- * Cached, because Today and Upcoming both need it after every change.
+ * Cached, so that the three tabs share one scan of the table after a change.
  */
 const getCurrentTodos = memoizeByIdentity((todos: Records['todos']) =>
   memoizeByIdentity(({ date, startsAt }: Day): TodoPartition => {
-    const { open, completed } = partitionTodos(todos);
-    const isCurrent = (todo: Todo): boolean => (todo.completedAt ?? 0) >= startsAt || (todo.dueDate ?? '') >= date;
-    return { open, completed: completed.filter(isCurrent) };
+    const isCurrent = (todo: Todo): boolean =>
+      (todo.completedAt ?? startsAt) >= startsAt || (todo.dueDate ?? '') >= date;
+    return splitTodos([...todos.values()].filter(isCurrent));
   }),
 );
 

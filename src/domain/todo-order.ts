@@ -18,12 +18,15 @@ export interface TodoPartition {
   completed: readonly Todo[];
 }
 
-/** Splits the live to-dos into the open ones, in list order, and the completed ones. Cached, so not for a `Draft`. */
-export const partitionTodos = memoizeByIdentity((table: Records['todos']): TodoPartition => {
+/** Splits the live ones of `todos` into the open ones, in list order, and the completed ones. */
+export function splitTodos(todos: Iterable<Todo>): TodoPartition {
   const open: Todo[] = [];
   const completed: Todo[] = [];
-  for (const todo of table.values()) {
+  for (const todo of todos) {
     if (todo.deletedAt === null) (todo.completedAt === null ? open : completed).push(todo);
   }
   return { open: open.sort(compareTodos), completed };
-});
+}
+
+/** The cached `splitTodos` of a whole table. Not for a `Draft`. */
+export const partitionTodos = memoizeByIdentity((table: Records['todos']) => splitTodos(table.values()));

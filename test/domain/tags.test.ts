@@ -48,7 +48,7 @@ describe.each([
   const records = createRecords({ tags, todos: tags.map((tag) => createTodo({ tagIds: [tag.id] })) });
 
   it('are one tag with the to-dos of both', () => {
-    expect([...countOpenTodosByTag(records).values()]).toEqual([2]);
+    expect([...countOpenTodosByTag(records, { date: '2027-01-01', startsAt: CREATED_AT }).values()]).toEqual([2]);
   });
 
   it('are renamed together', () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countOpenTodosByTag } from '@/domain/lists';
 import type { Tag } from '@/domain/records';
-import { useServices, useStoreSelector } from '@/shared/hooks/use-services';
+import { useServices, useStoreSelector, useToday } from '@/shared/hooks/use-services';
 import { ExampleLine } from '@/shared/quick-add/ExampleLine';
 import { QuickAddBar, type QuickAddBarHandle } from '@/shared/quick-add/QuickAddBar';
 import { CenteredContent } from '@/shared/screen/CenteredContent';
@@ -21,7 +21,12 @@ export function TagsScreen(): ReactElement {
   const { haptics } = useServices();
   const { t } = useTranslation(['tags', 'common', 'quickAdd']);
   const navigation = useNavigation();
-  const rows = [...countOpenTodosByTag(useStoreSelector((state) => state.records))];
+  const rows = [
+    ...countOpenTodosByTag(
+      useStoreSelector((state) => state.records),
+      useToday(),
+    ),
+  ];
   const scrollEdge = useScrollEdge();
   const bar = useRef<QuickAddBarHandle>(null);
   const [editedTag, setEditedTag] = useState<Tag | null>(null);
