@@ -12,6 +12,7 @@ export interface DateParts {
   day: number;
 }
 
+export const MINUTES_PER_DAY = 24 * 60;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;

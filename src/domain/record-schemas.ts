@@ -1,6 +1,7 @@
 // Validators for values that come from outside the app: backups, cloud records and pending queue entries.
 // Unknown keys are dropped, and a missing optional key takes its default.
 import { z } from 'zod';
+import { MINUTES_PER_DAY } from './calendar';
 import {
   COLOR_COUNT,
   MAX_SUBTASK_TITLE_LENGTH,
@@ -11,7 +12,6 @@ import {
   type Tag,
   type Todo,
 } from './records';
-import { MINUTES_PER_DAY } from './reminders/reminder-offset';
 import { MAX_REPEAT_INTERVAL, MIN_REPEAT_INTERVAL, type Repeat } from './repeat';
 import { validateTagName } from './tag-name';
 import { validateTitle } from './todos';

@@ -1,9 +1,9 @@
 // Builds the expressions that both languages need.
+import { MINUTES_PER_DAY } from '@/domain/calendar';
 import { createWeekdayRepeat, MAX_REPEAT_INTERVAL } from '@/domain/repeat';
 import type { Condition } from './context';
 import {
   LAST,
-  MINUTES_PER_DAY,
   type ClockTime,
   type DateExpression,
   type DayInMonth,

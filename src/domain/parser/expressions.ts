@@ -9,8 +9,6 @@ export type DayPart = 'dawn' | 'morning' | 'midday' | 'afternoon' | 'evening' | 
 /** As a day of the month or as the ordinal of a weekday. */
 export const LAST = -1;
 
-export const MINUTES_PER_DAY = 24 * 60;
-
 export interface Duration {
   months?: number;
   days?: number;

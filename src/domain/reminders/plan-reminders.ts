@@ -1,4 +1,4 @@
-import { addDays, MS_PER_MINUTE, type LocalDate, type LocalTime } from '@/domain/calendar';
+import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE, type LocalDate, type LocalTime } from '@/domain/calendar';
 import { getMoment, toInstant, toWallClockMs, type Clock } from '@/domain/clock';
 import { hasLaterOccurrence } from '@/domain/completion';
 import type { Formatter } from '@/domain/formatter';
@@ -6,7 +6,7 @@ import { findRepeatRule, type Records, type Todo } from '@/domain/records';
 import { getNextOccurrence } from '@/domain/repeat';
 import { partitionTodos } from '@/domain/todo-order';
 import { getReminderId, type Reminder } from './reminder';
-import { getReminderOffset, MINUTES_PER_DAY } from './reminder-offset';
+import { getReminderOffset } from './reminder-offset';
 
 /** Below `SYSTEM_REMINDER_LIMIT`, so that the voice intent has room for its own reminders. */
 export const MAX_PLANNED_REMINDERS = 60;

@@ -1,6 +1,5 @@
+import { MINUTES_PER_DAY } from '@/domain/calendar';
 import { NO_REMINDER, type Todo } from '@/domain/records';
-
-export const MINUTES_PER_DAY = 24 * 60;
 
 /** The offsets that the user can choose besides `NO_REMINDER`, in minutes before the due time. */
 export const REMINDER_OFFSETS: readonly number[] = [0, 5, 15, 30, 60, MINUTES_PER_DAY];

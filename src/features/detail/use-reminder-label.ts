@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { MINUTES_PER_DAY } from '@/domain/calendar';
 import type { Todo } from '@/domain/records';
-import { MINUTES_PER_DAY } from '@/domain/reminders/reminder-offset';
 
 /** Returns a function that names a reminder offset, including one that only a backup file can hold. */
 export function useReminderLabel({ dueTime }: Todo): (offsetMin: number | null) => string {

@@ -2,7 +2,7 @@
 import { addCondition, isBesidePhrase, type Context } from '@/domain/parser/context';
 import { EXCLUDED, type DateExpression, type Meaning } from '@/domain/parser/expressions';
 import { after, negate, notBefore } from '@/domain/parser/guards';
-import { lexicon, literal, oneOf, optional, rule } from '@/domain/parser/pattern';
+import { lexicon, literal, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';
 import { date, dateRange, relativeDay } from './dates';
 import { exclusion } from './exclusions';
 import { repeat } from './repeats';
@@ -61,7 +61,7 @@ const possessive = rule([optional(dayPart), "'s"], () => true);
 const datePhrase = oneOf<Meaning>(
   rule(['[from|on]', dateRange], (expression) => ({ kind: 'date', expression })),
   rule(
-    [notBefore(particleOfVerb), optional(datePreposition), date, optional(possessive)],
+    [optional(sequence(notBefore(particleOfVerb), datePreposition)), date, optional(possessive)],
     (preposition, expression, isPossessive) => {
       if (isPossessive) return EXCLUDED;
       const hasMarker = preposition !== undefined && preposition !== 'general';

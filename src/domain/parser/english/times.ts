@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@/domain/calendar';
 import { createClock, createTimeOffset } from '@/domain/parser/builders';
 import {
   addCondition,
@@ -7,7 +8,7 @@ import {
   isWholeLine,
   type Context,
 } from '@/domain/parser/context';
-import { MINUTES_PER_DAY, type ClockTime, type TimeExpression } from '@/domain/parser/expressions';
+import { type ClockTime, type TimeExpression } from '@/domain/parser/expressions';
 import { after, before, CLAUSE_LENGTH, lineStart, noSpace, notAfter, notBefore } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, isLabelled, twoDigitMinute } from '@/domain/parser/numeric';
 import { digits, lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';

@@ -1,6 +1,7 @@
+import { MINUTES_PER_DAY } from '@/domain/calendar';
 import { createClock, createTimeOffset, getRangeStart, MIDNIGHT, NOON } from '@/domain/parser/builders';
 import { isAfterDay, isMarkedOrBesidePhrase, isWholeLine, type Context } from '@/domain/parser/context';
-import { MINUTES_PER_DAY, type ClockTime, type DayPart, type TimeExpression } from '@/domain/parser/expressions';
+import { type ClockTime, type DayPart, type TimeExpression } from '@/domain/parser/expressions';
 import { before, noSpace, notBefore } from '@/domain/parser/guards';
 import { colonClock, colonTime, digitHour, integer, twoDigitMinute } from '@/domain/parser/numeric';
 import { lexicon, oneOf, optional, rule, sequence } from '@/domain/parser/pattern';

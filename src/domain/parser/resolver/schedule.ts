@@ -1,6 +1,13 @@
 // Combines the date, time and repeat of a line, in either language.
-import { addDays, getDateParts, getWeekday, getWeekdayOnOrAfter, type LocalDate } from '@/domain/calendar';
-import { MINUTES_PER_DAY, type DayPart, type RepeatExpression, type TimeExpression } from '@/domain/parser/expressions';
+import {
+  addDays,
+  getDateParts,
+  getWeekday,
+  getWeekdayOnOrAfter,
+  MINUTES_PER_DAY,
+  type LocalDate,
+} from '@/domain/calendar';
+import { type DayPart, type RepeatExpression, type TimeExpression } from '@/domain/parser/expressions';
 import type { ParseOptions, ParseResult } from '@/domain/parser/types';
 import { getFirstOccurrence, type Repeat } from '@/domain/repeat';
 import { getDayPartMinutes, getSettledMinutes, guessMinutes, MINUTES_PER_HALF_DAY, toLocalTime } from './times';

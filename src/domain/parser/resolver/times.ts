@@ -1,6 +1,6 @@
 // Times are minutes from the start of the due date here. A night can run past `MINUTES_PER_DAY`.
-import { createTime, getTimeParts, type LocalTime } from '@/domain/calendar';
-import { MINUTES_PER_DAY, type ClockTime, type DayPart } from '@/domain/parser/expressions';
+import { createTime, getTimeParts, MINUTES_PER_DAY, type LocalTime } from '@/domain/calendar';
+import { type ClockTime, type DayPart } from '@/domain/parser/expressions';
 import type { ParseOptions } from '@/domain/parser/types';
 
 export const MINUTES_PER_HALF_DAY = 12 * 60;
