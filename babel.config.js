@@ -1,7 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': './src' } }],
     // zod uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
     // Must be the last plugin.

@@ -9,12 +9,15 @@ const ES_MODULE_PACKAGES = [
 
 const transformIgnorePatterns = [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`];
 
+const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper: sourceAlias,
       transformIgnorePatterns,
     },
     {
@@ -27,6 +30,7 @@ module.exports = {
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
       moduleNameMapper: {
+        ...sourceAlias,
         '\\.svg$': '<rootDir>/test/support/svg-mock.ts',
         '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
         '^react-native-gesture-handler/ReanimatedSwipeable$':

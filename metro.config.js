@@ -5,5 +5,10 @@ const { assetExts, sourceExts } = defaultConfig.resolver;
 
 module.exports = mergeConfig(defaultConfig, {
   transformer: { babelTransformerPath: require.resolve('react-native-svg-transformer/react-native') },
-  resolver: { assetExts: assetExts.filter((extension) => extension !== 'svg'), sourceExts: [...sourceExts, 'svg'] },
+  resolver: {
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(context, name.replace(/^@\//, `${__dirname}/src/`), platform),
+    assetExts: assetExts.filter((extension) => extension !== 'svg'),
+    sourceExts: [...sourceExts, 'svg'],
+  },
 });
