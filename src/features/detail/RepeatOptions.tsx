@@ -7,11 +7,11 @@ import { needsPro } from '@/domain/pro';
 import type { Todo } from '@/domain/records';
 import { isAdvancedRepeat, MIN_REPEAT_INTERVAL, type Repeat } from '@/domain/repeat';
 import { useCommit } from '@/shared/hooks/use-commit';
+import { useRepeatPaywall } from '@/shared/hooks/use-repeat-paywall';
 import { useServices, useStoreSelector, useToday } from '@/shared/hooks/use-services';
 import { DividedList } from '@/shared/ui/DividedList';
 import { OptionRow } from '@/shared/ui/OptionRow';
 import { ProBadge } from '@/shared/ui/ProBadge';
-import { useRepeatPaywall } from './use-repeat-paywall';
 import { IntervalEditor } from './IntervalEditor';
 import { WeekdayEditor } from './WeekdayEditor';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { dismissRepeat, interpretLineEdit } from '@/domain/detail/reparse';
 import type { DetailEdit } from '@/domain/detail/todo-edits';
 import { editLine, EMPTY_LINE } from '@/domain/quick-add/line';
+import { useRepeatPaywall } from '@/shared/hooks/use-repeat-paywall';
 import { Chips } from '@/shared/quick-add/Chips';
 import { BoxedField } from '@/shared/ui/BoxedField';
 import { Button } from '@/shared/ui/Button';
 import { useReparseContext } from './use-reparse-context';
-import { useRepeatPaywall } from './use-repeat-paywall';
 
 interface Props {
   todoId: string;

@@ -16,10 +16,10 @@ import { editLine, EMPTY_LINE } from '@/domain/quick-add/line';
 import { findLiveTodo } from '@/domain/records';
 import { createObservable } from '@/services/emitter';
 import { useCommit } from '@/shared/hooks/use-commit';
+import { useRepeatPaywall } from '@/shared/hooks/use-repeat-paywall';
 import { useObservable, useServices } from '@/shared/hooks/use-services';
 import { useToasts } from '@/shared/screen/toasts';
 import { useReparseContext } from './use-reparse-context';
-import { useRepeatPaywall } from './use-repeat-paywall';
 
 export interface Drafts {
   getDraft(field: Field): TextDraft | undefined;

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { countDaysBetween, type LocalDate } from '@/domain/calendar';
-import { needsPro } from '@/domain/pro';
 import { addTodo, type TodoInput } from '@/domain/todos';
 import { useCommit } from '@/shared/hooks/use-commit';
+import { useRepeatPaywall } from '@/shared/hooks/use-repeat-paywall';
 import { useServices, useToday } from '@/shared/hooks/use-services';
-import { useOpenPaywall } from '@/shared/navigation/paywall';
 import { useToasts } from '@/shared/screen/toasts';
 
 /**
@@ -15,12 +14,12 @@ import { useToasts } from '@/shared/screen/toasts';
 export function useAddTodo(
   isVisible: (input: TodoInput) => boolean,
 ): (input: TodoInput, onSaved: (todoId: string) => void) => void {
-  const { store, formatter } = useServices();
+  const { formatter } = useServices();
   const { t } = useTranslation('quickAdd');
   const { hideToast } = useToasts();
   const today = useToday().date;
   const commit = useCommit();
-  const openPaywall = useOpenPaywall();
+  const { requestRepeat } = useRepeatPaywall();
 
   function describeDestination(date: LocalDate | null): string {
     if (date === null) return t('addedWithoutDate');
@@ -41,11 +40,9 @@ export function useAddTodo(
       onSaved(todoId);
     }
 
-    const { repeat } = input;
-    if (!repeat || !needsPro(store.getState().entitlement, { kind: 'repeat', repeat })) return saveTodo(input);
-    void openPaywall({ canSaveWithoutRepeat: true }).then((outcome) => {
-      if (outcome === 'unlocked') saveTodo(input);
-      if (outcome === 'savedWithoutRepeat') saveTodo({ ...input, repeat: null });
+    requestRepeat(input.repeat, {
+      onAllowed: () => saveTodo(input),
+      onSaveWithoutRepeat: () => saveTodo({ ...input, repeat: null }),
     });
   };
 }

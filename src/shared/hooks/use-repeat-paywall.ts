@@ -1,7 +1,7 @@
 import { needsPro } from '@/domain/pro';
 import type { Repeat } from '@/domain/repeat';
-import { useServices } from '@/shared/hooks/use-services';
 import { useOpenPaywall } from '@/shared/navigation/paywall';
+import { useServices } from './use-services';
 
 interface Outcomes {
   onAllowed: () => void;
