@@ -8,6 +8,7 @@ import { useServices, useStoreSelector } from '@/shared/hooks/use-services';
 import { useTheme } from '@/shared/theme/theme';
 import { Button } from '@/shared/ui/Button';
 import { DividedList } from '@/shared/ui/DividedList';
+import { Explanation } from '@/shared/ui/Explanation';
 import { OptionRow } from '@/shared/ui/OptionRow';
 import { Text } from '@/shared/ui/Text';
 import { useReminderLabel } from './use-reminder-label';
@@ -46,9 +47,7 @@ export function ReminderOptions({ todo, onDone, onChooseDate }: Props): ReactEle
   return (
     <>
       {todo.dueTime === null && (
-        <Text variant="callout" color={colors.secondaryText}>
-          {t('reminder.untimedNote', { time: formatter.formatTime(untimedReminderTime) })}
-        </Text>
+        <Explanation>{t('reminder.untimedNote', { time: formatter.formatTime(untimedReminderTime) })}</Explanation>
       )}
       <DividedList role="radiogroup" aria-label={t('reminder.title')}>
         {[...new Set([null, ...REMINDER_OFFSETS, currentOffset])].map((offset) => (

@@ -5,8 +5,8 @@ import type { LocalDate } from '@/domain/calendar';
 import { needsPro } from '@/domain/pro';
 import { getFirstOccurrence, type Repeat } from '@/domain/repeat';
 import { useServices, useStoreSelector } from '@/shared/hooks/use-services';
-import { useTheme } from '@/shared/theme/theme';
 import { Button } from '@/shared/ui/Button';
+import { Explanation } from '@/shared/ui/Explanation';
 import { FieldError } from '@/shared/ui/FieldError';
 import { ProBadge } from '@/shared/ui/ProBadge';
 import { Text } from '@/shared/ui/Text';
@@ -27,7 +27,6 @@ interface Props extends RepeatEditorProps {
 
 /** Frames the control of a custom repeat with its summary and its buttons. */
 export function RepeatEditor({ repeat, invalidMessage, start, onSubmit, onCancel, children }: Props): ReactElement {
-  const { colors } = useTheme();
   const { t } = useTranslation(['detail', 'common']);
   const { formatter } = useServices();
   const entitlement = useStoreSelector((state) => state.entitlement);
@@ -40,9 +39,9 @@ export function RepeatEditor({ repeat, invalidMessage, start, onSubmit, onCancel
           <>
             <View style={styles.texts}>
               <Text variant="headline">{formatter.formatRepeat(repeat)}</Text>
-              <Text variant="callout" color={colors.secondaryText}>
+              <Explanation>
                 {t('repeat.starts', { date: formatter.formatDate(getFirstOccurrence(repeat, start), 'full') })}
-              </Text>
+              </Explanation>
             </View>
             {needsPro(entitlement, { kind: 'repeat', repeat }) && <ProBadge />}
           </>

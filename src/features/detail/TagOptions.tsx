@@ -12,13 +12,14 @@ import { SIZE } from '@/shared/theme/tokens';
 import { BoxedField } from '@/shared/ui/BoxedField';
 import { Button } from '@/shared/ui/Button';
 import { DividedList } from '@/shared/ui/DividedList';
+import { Explanation } from '@/shared/ui/Explanation';
 import { Icon } from '@/shared/ui/Icon';
 import { OptionRow } from '@/shared/ui/OptionRow';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 export function TagOptions({ todo, onDone }: { todo: Todo; onDone: () => void }): ReactElement {
-  const { colors, accent, getAccent } = useTheme();
+  const { accent, getAccent } = useTheme();
   const { t } = useTranslation(['detail', 'tags', 'common']);
   const commit = useCommit();
   const tagIndex = useStoreSelector(({ records }) => getTagIndex(records.tags));
@@ -83,11 +84,7 @@ export function TagOptions({ todo, onDone }: { todo: Todo; onDone: () => void })
           />
         ))}
       </DividedList>
-      {name === '' && tagIndex.tags.length === 0 && (
-        <Text variant="callout" color={colors.secondaryText}>
-          {t('tags.empty')}
-        </Text>
-      )}
+      {name === '' && tagIndex.tags.length === 0 && <Explanation>{t('tags.empty')}</Explanation>}
       {name === '' && <Button variant="secondary" label={t('common:done')} onPress={onDone} />}
     </>
   );

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isConfirmationStatus, type ActionStatus } from '@/services/sync/sync-status';
 import { useServices } from '@/shared/hooks/use-services';
-import { useTheme } from '@/shared/theme/theme';
 import { Button } from '@/shared/ui/Button';
+import { Explanation } from '@/shared/ui/Explanation';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Text } from '@/shared/ui/Text';
 
 export interface SyncActionSheetProps {
   reason: ActionStatus;
@@ -17,16 +16,13 @@ export interface SyncActionSheetProps {
 /** Says why sync has stopped, and asks before an upload to a changed account or after a deletion of the iCloud data. */
 export function SyncActionSheet({ reason, isOpen, onClose }: SyncActionSheetProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const { colors } = useTheme();
   const { sync } = useServices();
   const needsConfirmation = isConfirmationStatus(reason);
   const title = needsConfirmation ? t(`confirmation.${reason}.title`) : t(`status.${reason}`);
 
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      <Text variant="callout" color={colors.secondaryText}>
-        {needsConfirmation ? t(`confirmation.${reason}.message`) : t(`explanation.${reason}`)}
-      </Text>
+      <Explanation>{needsConfirmation ? t(`confirmation.${reason}.message`) : t(`explanation.${reason}`)}</Explanation>
       <View style={styles.buttons}>
         {needsConfirmation ? (
           <Button label={t(`confirmation.${reason}.confirm`)} onPress={sync.confirmUpload} />

@@ -5,13 +5,13 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '@/shared/hooks/use-services';
 import { useTheme } from '@/shared/theme/theme';
 import { DividedList } from '@/shared/ui/DividedList';
+import { Explanation } from '@/shared/ui/Explanation';
 import { FieldError } from '@/shared/ui/FieldError';
 import { Group } from '@/shared/ui/Group';
 import { GroupRow } from '@/shared/ui/GroupRow';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { Explanation } from './Explanation';
 
 const WORKS = [
   {

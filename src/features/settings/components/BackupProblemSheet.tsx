@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { BackupProblem } from '@/domain/backup/backup-error';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
+import { Explanation } from '@/shared/ui/Explanation';
 import { Sheet } from '@/shared/ui/Sheet';
 import { formatProblemCause, formatProblemTitle } from './backup-text';
-import { Explanation } from './Explanation';
 
 interface Props {
   problem: BackupProblem;

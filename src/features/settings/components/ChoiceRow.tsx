@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { DividedList } from '@/shared/ui/DividedList';
+import { Explanation } from '@/shared/ui/Explanation';
 import { GroupRow } from '@/shared/ui/GroupRow';
 import type { IconName } from '@/shared/ui/icons';
 import { OptionRow } from '@/shared/ui/OptionRow';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Explanation } from './Explanation';
 
 interface Props<Value> {
   icon: IconName;

@@ -6,9 +6,9 @@ import { useServices } from '@/shared/hooks/use-services';
 import { useToasts } from '@/shared/screen/toasts';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
+import { Explanation } from '@/shared/ui/Explanation';
 import { Sheet } from '@/shared/ui/Sheet';
 import { BackupSummary } from './BackupSummary';
-import { Explanation } from './Explanation';
 
 interface Props {
   backup: Backup;

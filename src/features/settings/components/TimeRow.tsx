@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useStoreSelector } from '@/shared/hooks/use-services';
 import { Button } from '@/shared/ui/Button';
+import { Explanation } from '@/shared/ui/Explanation';
 import { GroupRow } from '@/shared/ui/GroupRow';
 import type { IconName } from '@/shared/ui/icons';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Explanation } from './Explanation';
 import { TimePicker } from './TimePicker';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTheme } from '@/shared/theme/theme';
-import { Text } from '@/shared/ui/Text';
+import { Text } from './Text';
 
 /** A sheet's secondary text. */
 export function Explanation({ children }: { children: string }): ReactElement {
