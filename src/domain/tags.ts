@@ -65,8 +65,16 @@ export function resolveTagNames(
   return { tags: [...tagsByKey.values()], createdTags };
 }
 
+/** Returns the name and colour that `name`, one of the `names` of a line, will have once the line is saved. */
+export function getTagLabel(index: TagIndex, name: string, names: readonly string[]): Pick<Tag, 'name' | 'colorIndex'> {
+  const tag = index.byKey.get(getTagKey(name));
+  if (tag) return { name: tag.name, colorIndex: tag.colorIndex };
+  const newNames = names.filter((other) => !index.byKey.has(getTagKey(other)));
+  return { name, colorIndex: chooseTagColor(index, newNames.indexOf(name)) };
+}
+
 /** New tags cycle through the colours, starting after the default accent. `position` counts the tags of one action. */
-export function chooseTagColor(index: TagIndex, position: number): number {
+function chooseTagColor(index: TagIndex, position: number): number {
   return (index.tags.length + position + 1) % COLOR_COUNT;
 }
 

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import { countDaysBetween, type LocalDate } from '@/domain/calendar';
 import type { Formatter } from '@/domain/formatter';
-import { getTagKey } from '@/domain/tag-name';
-import { buildTagIndex, chooseTagColor } from '@/domain/tags';
+import { buildTagIndex, getTagLabel } from '@/domain/tags';
 import type { TodoInput } from '@/domain/todos';
 import type { WidgetTag } from '@/domain/widgets/snapshot';
 import type { Confirmation } from './types';
@@ -65,9 +64,5 @@ function describeDue({ date, time }: DatedInput, today: LocalDate, { t, formatte
 /** Returns the name and colour that each tag will have after the merge. */
 function getTagLabels(names: readonly string[], existingTags: readonly WidgetTag[]): Confirmation['tags'] {
   const index = buildTagIndex(new Map(existingTags.map((tag) => [tag.id, { ...tag, updatedAt: 0, deletedAt: null }])));
-  const newNames = names.filter((name) => !index.byKey.has(getTagKey(name)));
-  return names.map((name) => {
-    const tag = index.byKey.get(getTagKey(name));
-    return { name: tag?.name ?? name, colorIndex: tag?.colorIndex ?? chooseTagColor(index, newNames.indexOf(name)) };
-  });
+  return names.map((name) => getTagLabel(index, name, names));
 }

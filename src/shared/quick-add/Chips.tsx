@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { needsPro } from '@/domain/pro';
 import { dismissChip, flipChip, type Chip } from '@/domain/quick-add/chips';
 import type { Line } from '@/domain/quick-add/line';
-import { getTagKey } from '@/domain/tag-name';
-import { chooseTagColor, getTagIndex } from '@/domain/tags';
+import { getTagIndex, getTagLabel } from '@/domain/tags';
 import { useServices, useStoreSelector, useToday } from '@/shared/hooks/use-services';
 import { useTheme } from '@/shared/theme/theme';
 import { Pill } from '@/shared/ui/Pill';
@@ -29,7 +28,6 @@ export function Chips({ line, chips, onChangeLine, onPressPro }: Props): ReactEl
   if (chips.length === 0) return null;
 
   const tagNames = chips.flatMap((chip) => (chip.kind === 'tag' ? chip.name : []));
-  const newTagNames = tagNames.filter((name) => !tagIndex.byKey.has(getTagKey(name)));
 
   function getDismissProps(chip: Chip, text: string) {
     return {
@@ -73,9 +71,8 @@ export function Chips({ line, chips, onChangeLine, onPressPro }: Props): ReactEl
           </Fragment>
         );
       case 'tag': {
-        const tag = tagIndex.byKey.get(getTagKey(chip.name));
-        const palette = getAccent(tag?.colorIndex ?? chooseTagColor(tagIndex, newTagNames.indexOf(chip.name)));
-        const name = tag?.name ?? chip.name;
+        const { name, colorIndex } = getTagLabel(tagIndex, chip.name, tagNames);
+        const palette = getAccent(colorIndex);
         const key = chip.spans.length === 0 ? 'defaultTag' : `tag${tagNames.indexOf(chip.name)}`;
         return <Pill key={key} icon="tag" palette={palette} {...getDismissProps(chip, `#${name}`)} text={name} />;
       }
