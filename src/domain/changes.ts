@@ -31,6 +31,10 @@ export function buildChanges(getRecords: <Type extends RecordType>(type: Type) =
   return Object.fromEntries(RECORD_TYPES.map((type) => [type, getRecords(type)]));
 }
 
+export function toChanges(records: MutableRecords): Changes {
+  return buildChanges((type) => [...records[type].values()]);
+}
+
 export function getChangedRecords<Type extends RecordType>(
   changes: Changes,
   type: Type,
@@ -81,7 +85,7 @@ export function createDraft(base: Records): Draft {
   return {
     records,
     applyChanges: (changes) => RECORD_TYPES.forEach((type) => applyToType(changes, type)),
-    getChanges: () => buildChanges((type) => [...changed[type].values()]),
+    getChanges: () => toChanges(changed),
   };
 }
 

@@ -1,4 +1,4 @@
-import { buildChanges, createEmptyRecords, type Changes, type MutableRecords } from '@/domain/changes';
+import { createEmptyRecords, toChanges } from '@/domain/changes';
 import { RECORD_TYPES, type RecordByType, type RecordType, type Subtask, type Todo } from '@/domain/records';
 import { isCloudVersionWinner, isCompletionDifferent, isSameVersion, mergeQueuedTodo } from '@/domain/sync/merge';
 import { isExpiredTombstone } from '@/domain/sync/purge';
@@ -86,8 +86,4 @@ export function mergeCloudRecords(
 function getLowestSkippedVersion(cloudRecords: readonly CloudRecord[], previous: number | null): number | null {
   const versions = cloudRecords.filter(isNewerFormat).map(({ version }) => version);
   return versions.length === 0 ? previous : Math.min(previous ?? Infinity, ...versions);
-}
-
-function toChanges(records: MutableRecords): Changes {
-  return buildChanges((type) => [...records[type].values()]);
 }
